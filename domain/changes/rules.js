@@ -1,0 +1,54 @@
+import { string } from 'yup';
+import { farmFeed } from '../feeds.js';
+import { MAX_CHANGE_CHARACTERS } from '../limits.js';
+import { ENTITIES } from '../records/entities.js';
+import { exactly, ID_PATTERN, passes } from '../schemas.js';
+
+// A change is `{ feedId, entity, op, id, … }` and touches one record. The phone and the server both
+// ask these three functions whether it is valid, who may make it, and what it does.
+
+const ADDRESS = {
+  feedId: string()
+    .required()
+    .matches(new RegExp(`^${farmFeed(ID_PATTERN)}$`)),
+  entity: string(),
+  op: string(),
+};
+
+const SCHEMAS = new Map(
+  Object.entries(ENTITIES).flatMap(([entity, { operations }]) =>
+    Object.entries(operations).map(([op, { shape }]) => [
+      `${entity}.${op}`,
+      exactly({ ...ADDRESS, ...shape }),
+    ]),
+  ),
+);
+
+export function isValidChange(change) {
+  try {
+    return (
+      JSON.stringify(change).length <= MAX_CHANGE_CHARACTERS &&
+      passes(SCHEMAS.get(`${change.entity}.${change.op}`), change) &&
+      (change.entity !== 'farms' || change.feedId === farmFeed(change.id))
+    );
+  } catch {
+    // What cannot even be read, such as an unknown kind or a broken column, is not valid.
+    return false;
+  }
+}
+
+/** For someone who is already known to belong to the change's farm. */
+export function mayMakeChange({ uid, role }, change, record) {
+  if (role === 'supervisor') return ENTITIES[change.entity].supervisorMay(change, record, uid);
+  return role === 'owner';
+}
+
+/**
+ * The record after a change. Deletes win, a repeated create changes nothing, and nothing else
+ * creates. Stamps order the edits to a field; a phone keeps none, so there the newest edit shows.
+ */
+export function applyChange(record, change, { author, stamp = '' }) {
+  const applies = change.op === 'create' ? !record : record && !record.deleted;
+  if (!applies) return record;
+  return ENTITIES[change.entity].operations[change.op].apply(record, change, { author, stamp });
+}

@@ -1,0 +1,17 @@
+export const MAX_PALMS = 20000;
+export const MAX_PALM_NUMBER = 999999;
+export const MAX_AGE_YEARS = 150;
+export const MAX_CORNERS = 1000;
+export const SPACING_M = { min: 1, max: 20 };
+export const MAX_NAME_LENGTH = 60;
+export const MAX_AMOUNT = 1e11;
+
+/** Keeps a block of palms, each with a note of its own, within Firestore's 1 MiB a document. */
+export const MAX_NOTE_LENGTH = 500;
+
+/** A batch is small enough for a weak signal and one transaction. A lone change may be larger. */
+export const BATCH = { changes: 20, characters: 80000 };
+export const MAX_CHANGE_CHARACTERS = 250000;
+
+/** One write is one stored value, and Android cannot read a value of more than about 2 MB. */
+export const MAX_WRITE_CHARACTERS = 900000;

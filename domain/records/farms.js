@@ -1,0 +1,47 @@
+import { string } from 'yup';
+import { MAX_CORNERS, SPACING_M } from '../limits.js';
+import { amountSchema, nameSchema, numberSchema, satisfying } from '../schemas.js';
+import { isPosition } from './palmFields.js';
+import { plainOperations } from './plainRecord.js';
+
+export const REGIONS = ['SA', 'EG', 'MA', 'IQ', 'other'];
+const SOIL_TYPES = ['sand', 'sandyLoam', 'loam', 'clay'];
+
+const isCorner = (pair) =>
+  Array.isArray(pair) && pair.length === 2 && isPosition({ lng: pair[0], lat: pair[1] });
+
+const isRing = (ring) =>
+  Array.isArray(ring) &&
+  ring.length >= 4 &&
+  ring.every(isCorner) &&
+  String(ring[0]) === String(ring[ring.length - 1]);
+
+const isPolygon = ({ type, coordinates: rings, ...extras }) =>
+  type === 'Polygon' &&
+  Object.keys(extras).length === 0 &&
+  Array.isArray(rings) &&
+  rings.length > 0 &&
+  rings.every(isRing) &&
+  rings.flat().length - rings.length <= MAX_CORNERS;
+
+// A farm is named before it is traced, so whatever comes from the map starts as null.
+export const FARM_FIELDS = {
+  name: nameSchema.required(),
+  boundary: satisfying(isPolygon).nullable().defined(),
+  spacingM: numberSchema.min(SPACING_M.min).max(SPACING_M.max).nullable().defined(),
+  currency: string()
+    .matches(/^[A-Z]{3}$/)
+    .nullable()
+    .defined(),
+  region: string().oneOf(REGIONS).nullable().defined(),
+  palmValue: amountSchema.nullable().defined(),
+  soilType: string().oneOf(SOIL_TYPES).defined(),
+  topUpPct: numberSchema.min(0).max(100).defined(),
+};
+
+export const farms = {
+  operations: plainOperations({ editable: FARM_FIELDS }),
+  supervisorMay: () => false,
+  nestedFields: ['boundary'],
+  pageSize: 10,
+};
