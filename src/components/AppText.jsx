@@ -1,0 +1,38 @@
+import { Platform, Text } from 'react-native';
+import { fontStyle } from '../constants/fonts.js';
+import { COLOR, TYPE } from '../constants/theme.js';
+import { useWords } from '../hooks/useWords.js';
+
+// React Native mirrors 'left' in a right-to-left layout; a browser mirrors 'start'.
+const START = Platform.select({ web: 'start', default: 'left' });
+const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
+
+/** The font follows the text, so figures stay compact in Urdu and Arabic names read well in English. */
+export function scriptOf(text, language) {
+  if (!ARABIC_SCRIPT.test(text)) return 'en';
+  return language === 'en' ? 'ar' : language;
+}
+
+/** All text in the app. `variant` is a key of TYPE; `language` is for text in another language. */
+export default function AppText({
+  variant = 'body',
+  color,
+  centered,
+  language,
+  style,
+  children,
+  ...rest
+}) {
+  const words = useWords();
+  const look = {
+    ...fontStyle(scriptOf(String(children), language ?? words.language), TYPE[variant]),
+    color: color ?? TYPE[variant].color ?? COLOR.forest,
+    textAlign: centered ? 'center' : START,
+    writingDirection: words.direction,
+  };
+  return (
+    <Text dir={words.direction} style={[look, style]} {...rest}>
+      {children}
+    </Text>
+  );
+}

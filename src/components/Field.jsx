@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { COLOR, RADIUS, SPACE } from '../constants/theme.js';
+import AppText from './AppText';
+
+/** The outlined box that every kind of input sits in. */
+export const inputBox = (error) => [styles.box, error && styles.badBox];
+
+/** A label above a control, and its error or hint below. */
+export default function Field({ label, hint, error, style, children }) {
+  return (
+    <View style={[styles.field, style]}>
+      {label ? <AppText variant="label">{label}</AppText> : null}
+      {children}
+      {error ? (
+        <AppText role="alert" variant="detail" color={COLOR.danger}>
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs + 2 },
+  box: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: COLOR.card,
+    borderWidth: 1,
+    borderColor: COLOR.outline,
+    borderRadius: RADIUS.card,
+  },
+  badBox: { borderColor: COLOR.danger },
+});

@@ -1,0 +1,40 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLOR, SPACE } from '../constants/theme.js';
+import Bar from './Bar';
+
+/**
+ * The frame of every screen: the bar with its `actions`, a body that scrolls, and a pinned `footer`,
+ * all clear of the notch, the home bar and the keyboard. A `bare` body lays itself out.
+ */
+export default function Screen({ title, actions, footer, bare, children }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Bar title={title} actions={actions} />
+      {bare ? (
+        <View style={styles.screen}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={[{ height: bottom }, footer && styles.underFooter]} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLOR.page },
+  content: { flexGrow: 1, padding: SPACE.lg, paddingBottom: SPACE.roomy, gap: SPACE.md },
+  footer: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    gap: SPACE.sm,
+    backgroundColor: COLOR.card,
+    borderTopWidth: 1,
+    borderColor: COLOR.hairline,
+  },
+  underFooter: { backgroundColor: COLOR.card },
+});

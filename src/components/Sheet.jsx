@@ -1,0 +1,60 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLOR, PHONE_WIDTH, RADIUS, SPACE } from '../constants/theme.js';
+import { useWords } from '../hooks/useWords.js';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
+
+/** A bottom sheet, open for as long as it is rendered. Its `footer` stays pinned. */
+export default function Sheet({ title, subtitle, onClose, footer, children }) {
+  const { t, direction } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        dir={direction}
+        style={[styles.stage, { direction }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: bottom + SPACE.md }]}>
+          <Row gap={0} align="flex-start" style={styles.head}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
+            </View>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: COLOR.backdrop,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: PHONE_WIDTH,
+    maxHeight: '90%',
+    backgroundColor: COLOR.card,
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+  },
+  head: { paddingStart: SPACE.lg, paddingEnd: SPACE.xs, paddingTop: SPACE.sm },
+  titles: { flex: 1, paddingTop: 10 },
+  body: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.md },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.sm },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { fontStyle } from '../constants/fonts.js';
+import { COLOR, RADIUS, SPACE, TYPE } from '../constants/theme.js';
+import { useWords } from '../hooks/useWords.js';
+import { scriptOf } from './AppText';
+
+/** A bare text input. `ltr` is for numbers and addresses, which read that way in every language. */
+export default function TextBox({ label, value, onChange, ltr, ...rest }) {
+  const { language, isRtl } = useWords();
+  const { lineHeight, ...font } = fontStyle(
+    scriptOf(value || rest.placeholder, language),
+    TYPE.body,
+  );
+  return (
+    <TextInput
+      aria-label={label}
+      value={value}
+      onChangeText={onChange}
+      placeholderTextColor={COLOR.quiet}
+      dir={ltr ? 'ltr' : 'auto'}
+      style={[
+        styles.input,
+        font,
+        { textAlign: isRtl ? 'right' : 'left' },
+        rest.multiline && [styles.tall, { lineHeight }],
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 0,
+    borderRadius: RADIUS.card,
+    color: COLOR.forest,
+    outlineColor: COLOR.frond,
+  },
+  tall: { minHeight: 100, paddingVertical: SPACE.md, verticalAlign: 'top' },
+});

@@ -1,0 +1,43 @@
+import { dateOf } from '../../domain/days.js';
+import { LANGUAGES } from './languages.js';
+
+/** Keeps a range, a signed number or a phone number in order inside right-to-left text. */
+export const leftToRight = (text) => `\u2066${text}\u2069`;
+
+/** Keeps a name that a user typed, in any script, from reordering the sentence around it. */
+export const isolate = (text) => `\u2068${text}\u2069`;
+
+const formatters = new Map();
+
+// Building a formatter costs far more than using one.
+function formatter(kind, locale, options) {
+  const key = JSON.stringify([kind, locale, options]);
+  if (!formatters.has(key)) formatters.set(key, new Intl[kind](locale, options));
+  return formatters.get(key);
+}
+
+function number(value, maximumFractionDigits = 2, minimumFractionDigits = 0) {
+  const options = { maximumFractionDigits, minimumFractionDigits };
+  const text = formatter('NumberFormat', 'en', options).format(value);
+  return value < 0 ? leftToRight(text) : text;
+}
+
+export function createFormat(language) {
+  const date = (moment, options) =>
+    formatter('DateTimeFormat', LANGUAGES[language].locale, options).format(moment);
+  return {
+    number,
+    leftToRight,
+    isolate,
+    day: (day) => date(dateOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
+    shortDay: (day) => date(dateOf(day), { day: 'numeric', month: 'short', year: 'numeric' }),
+    moment: (time) =>
+      date(time, {
+        day: 'numeric',
+        month: 'short',
+        hour: 'numeric',
+        minute: '2-digit',
+        hourCycle: 'h23',
+      }),
+  };
+}

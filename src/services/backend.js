@@ -1,0 +1,71 @@
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  startAfter,
+} from 'firebase/firestore/lite';
+import { httpsCallable } from 'firebase/functions';
+import pTimeout from 'p-timeout';
+import { PATH } from '../../domain/feeds.js';
+import { Refusal } from '../../domain/refusal.js';
+
+// On a link that loses every packet, Firebase neither answers nor fails.
+const TIME_LIMIT_MS = 20_000;
+
+/** Every failure becomes a Refusal: with the server's reason if it gave one, else 'unreachable'. */
+async function settle(request, milliseconds = TIME_LIMIT_MS) {
+  try {
+    return await pTimeout(request, { milliseconds });
+  } catch (error) {
+    const { reason = 'unreachable', ...details } = error.details ?? {};
+    throw new Refusal(reason, details);
+  }
+}
+
+/** All that the app asks of Firebase. */
+export function createBackend({ auth, db, functions }) {
+  const call = async (name, data) => (await settle(httpsCallable(functions, name)(data))).data;
+
+  async function requireUser(uid) {
+    await settle(auth.authStateReady());
+    if (auth.currentUser?.uid !== uid) throw new Refusal('signedOut');
+  }
+
+  return {
+    requestCode: (address, language) => call('requestSignInCode', { address, language }),
+
+    async signIn(address, code) {
+      const { token, account } = await call('verifySignInCode', { address, code });
+      await settle(signInWithCustomToken(auth, token));
+      return account;
+    },
+
+    signOut: () => signOut(auth),
+
+    async sendBatch(uid, { installId, sentAt, items }) {
+      await requireUser(uid);
+      const outbox = doc(db, PATH.outbox(uid, installId));
+      await settle(setDoc(outbox, { sentAt, items: JSON.stringify(items) }));
+      return (await call('applyOutbox', { installId })).verdicts;
+    },
+
+    async readUser(uid) {
+      await requireUser(uid);
+      const user = await settle(getDoc(doc(db, PATH.user(uid))));
+      if (!user.exists()) throw new Refusal('signedOut');
+      return user.data();
+    },
+
+    async readPage({ feedId, entity, after, pageSize }) {
+      const records = collection(db, PATH.collection(feedId, entity));
+      const page = query(records, orderBy('revision'), startAfter(after), limit(pageSize));
+      return (await settle(getDocs(page))).docs.map((snapshot) => snapshot.data());
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { Refusal } from '../../domain/refusal.js';
+
+const FORMAT_VERSION = 1;
+
+function refuse() {
+  throw new Refusal('storageFull');
+}
+
+/** JSON values in AsyncStorage under one owner's name: a user's id, or "phone" for what is shared. */
+export function openDisk(storage, owner) {
+  const prefix = `sinwan/${FORMAT_VERSION}/${owner}/`;
+  const keyOf = (name) => prefix + name;
+  return {
+    read: async (name) => JSON.parse(await storage.getItem(keyOf(name))),
+    async readAll() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const pairs = await storage.multiGet(keys);
+      return pairs.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]);
+    },
+    save: (name, value) => storage.setItem(keyOf(name), JSON.stringify(value)).catch(refuse),
+    remove: (name) => storage.removeItem(keyOf(name)),
+    async removeFolder(folder) {
+      const keys = (await storage.getAllKeys()).filter((key) =>
+        key.startsWith(keyOf(`${folder}/`)),
+      );
+      for (const key of keys) await storage.removeItem(key);
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { farmFeed } from '../../domain/feeds.js';
+import { memoize } from '../../domain/memoize.js';
+import { isRefused, refusalOf } from './outbox.js';
+
+const NO_RECORDS = new Map();
+
+/** A collection's records, less its tombstones. */
+export const listRecords = memoize((collection) =>
+  [...collection.values()].filter((record) => !record.deleted),
+);
+
+export const selectCollection = (state, feedId, entity) =>
+  state.feeds[feedId]?.[entity] ?? NO_RECORDS;
+
+export function selectRecord(state, feedId, entity, id) {
+  const record = selectCollection(state, feedId, entity).get(id);
+  return record?.deleted ? undefined : record;
+}
+
+const farmsIn = memoize((feeds) =>
+  Object.values(feeds)
+    .flatMap((feed) => listRecords(feed.farms ?? NO_RECORDS))
+    .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id)),
+);
+
+export const selectFarms = (state) => farmsIn(state.feeds);
+
+export const selectFarm = (state, farmId) => selectRecord(state, farmFeed(farmId), 'farms', farmId);
+
+export const selectGrove = (state, farmId) => selectCollection(state, farmFeed(farmId), 'palms');
+
+const lastItemByRecord = memoize(
+  (writes) => new Map(writes.flatMap(({ items }) => items.map((item) => [item.change.id, item]))),
+);
+
+/** 'pending' or 'refused' while a change to the record is in the outbox. */
+export function selectUploadStatus(state, recordId) {
+  const item = lastItemByRecord(state.writes).get(recordId);
+  return item && (refusalOf(state, item) ? 'refused' : 'pending');
+}
+
+export const countRefused = (state) =>
+  state.writes.filter((write) => isRefused(state, write)).length;
+
+export const countPending = (state) => state.writes.length - countRefused(state);

@@ -1,0 +1,69 @@
+import { isValidChange, mayMakeChange } from '../../domain/changes/rules.js';
+import { MAX_WRITE_CHARACTERS } from '../../domain/limits.js';
+import { Refusal } from '../../domain/refusal.js';
+import { writeName } from './layout.js';
+import { inSendingOrder, numberChanges, withDependents } from './outbox.js';
+import { recordFor, withChanges } from './view.js';
+
+function check({ account, feeds }, changes) {
+  if (JSON.stringify(changes).length > MAX_WRITE_CHARACTERS) throw new Refusal('tooLarge');
+  for (const change of changes) {
+    if (!isValidChange(change)) throw new Refusal('invalid');
+    const record = recordFor(feeds, change);
+    if (change.op !== 'create' && (!record || record.deleted)) throw new Refusal('missing');
+    if (!mayMakeChange(account, change, record)) throw new Refusal('notAllowed');
+  }
+}
+
+/** What the user does to the outbox. Each step reaches the disk before it reaches the screen. */
+export function writeActions({ get, set, rebuild, disk, clock }) {
+  const without = (writeId) => get().writes.filter((write) => write.id !== writeId);
+
+  async function remove(write) {
+    await disk.remove(writeName(write));
+    rebuild({ writes: without(write.id) });
+  }
+
+  function release(writeId) {
+    set({ heldIds: get().heldIds.filter((id) => id !== writeId) });
+  }
+
+  return {
+    /** Saves all of the changes or none. A write on `hold` is not sent until it is released. */
+    async write(changes, { hold = false } = {}) {
+      if (changes.length === 0) return undefined;
+      check(get(), changes);
+      const items = numberChanges(get(), changes);
+      const write = { id: items[0].seq, updatedAt: clock.now(), items };
+      await disk.save(writeName(write), write);
+      const { writes, heldIds, feeds, account } = get();
+      set({
+        writes: [...writes, write],
+        heldIds: hold ? [...heldIds, write.id] : heldIds,
+        feeds: withChanges(feeds, changes, account),
+      });
+      return write.id;
+    },
+
+    release,
+
+    async withdraw(writeId) {
+      if (!get().heldIds.includes(writeId)) throw new Refusal('tooLateToUndo');
+      await remove({ id: writeId });
+      release(writeId);
+    },
+
+    async retry(writeId) {
+      for (const refused of withDependents(get(), writeId)) {
+        const changes = refused.items.map((item) => item.change);
+        const write = { ...refused, items: numberChanges(get(), changes) };
+        await disk.save(writeName(write), write);
+        rebuild({ writes: inSendingOrder([...without(write.id), write]) });
+      }
+    },
+
+    async discard(writeId) {
+      for (const write of withDependents(get(), writeId).reverse()) await remove(write);
+    },
+  };
+}

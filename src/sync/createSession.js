@@ -1,0 +1,48 @@
+import { createStore } from 'zustand/vanilla';
+import { openDisk } from '../store/disk.js';
+import { openStore } from '../store/openStore.js';
+import { createSync } from './createSync.js';
+
+/**
+ * Who is using the phone. Its state is `{ user }`: that person's `{ store, sync }`, or null.
+ * The phone remembers them itself, so their farms open without waiting for Firebase or the network.
+ */
+export function createSession(services) {
+  const { storage, backend, network, appState } = services;
+  const phone = openDisk(storage, 'phone');
+  const session = createStore(() => ({ user: null }));
+
+  async function open(account) {
+    const store = await openStore(services, account);
+    const sync = createSync(store, services);
+    const listeners = [
+      network.onReconnect(sync.syncNow),
+      appState.onChange((inForeground) => (inForeground ? sync.resume() : sync.pause())),
+    ];
+    sync.resume();
+    session.setState({ user: { store, sync, listeners } });
+  }
+
+  return Object.assign(session, {
+    async restore() {
+      const account = await phone.read('session');
+      if (account) await open(account);
+    },
+
+    async signIn(address, code) {
+      const account = await backend.signIn(address, code);
+      await phone.save('session', account);
+      await open(account);
+    },
+
+    async signOut() {
+      const { store, sync, listeners } = session.getState().user;
+      await phone.remove('session');
+      for (const listener of listeners) listener.remove();
+      sync.pause();
+      await store.close();
+      session.setState({ user: null });
+      await backend.signOut();
+    },
+  });
+}
