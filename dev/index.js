@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import App from '../App.js';
+import { createServices } from '../src/services/createServices.js';
+import { connectFirebase } from '../src/services/firebase.js';
+import DevMapCanvas from './map/DevMapCanvas.jsx';
+import { DEMO_PROJECT, portsFrom } from './stack/addresses.js';
+import { connectEmulators } from './stack/connectEmulators.js';
+
+// The emulators run beside whatever served the app, so one bundle suits every stack.
+const [host, appPort] = (Constants.expoConfig.hostUri ?? window.location.host).split(':');
+
+const firebase = connectFirebase(DEMO_PROJECT);
+connectEmulators(firebase, host, portsFrom(Number(appPort)));
+const services = createServices({ firebase, MapCanvas: DevMapCanvas });
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,6 @@
+import path from 'node:path';
+import { getDefaultConfig } from 'expo/metro-config.js';
+
+const config = getDefaultConfig(import.meta.dirname);
+
+export default { ...config, watchFolders: [path.dirname(import.meta.dirname)] };

@@ -1,0 +1,8 @@
+import { createFunctions } from './createFunctions.js';
+import { mailerFromSettings } from './services/smtpMailer.js';
+
+export const { requestSignInCode, verifySignInCode, applyOutbox } = createFunctions({
+  mailer: mailerFromSettings(process.env),
+  clock: { now: Date.now },
+  senderSecrets: ['SMTP_PASSWORD'],
+});

@@ -1,0 +1,43 @@
+import { startTrial } from '../../domain/subscription.js';
+
+const ALREADY_EXISTS = ['auth/email-already-exists', 'auth/phone-number-already-exists'];
+
+async function findOrCreateUser(auth, { kind, value }) {
+  const identity =
+    kind === 'email' ? { email: value, emailVerified: true } : { phoneNumber: value };
+  try {
+    return await auth.createUser(identity);
+  } catch (error) {
+    if (!ALREADY_EXISTS.includes(error.code)) throw error;
+  }
+  if (kind === 'phone') return auth.getUserByPhoneNumber(value);
+
+  const user = await auth.getUserByEmail(value);
+  if (user.emailVerified) return user;
+  // Firebase's own API lets anyone claim an address unproven. Its owner must not join their account.
+  await auth.deleteUser(user.uid);
+  return auth.createUser(identity);
+}
+
+/**
+ * Finds or creates the account of a proven address. Each step adds only what is missing, so a
+ * first sign-in that stopped halfway is finished by the next, and nothing is ever reset.
+ */
+export async function openAccount({ auth, db, clock }, address, language) {
+  const { uid, customClaims: claims } = await findOrCreateUser(auth, address);
+  const ref = db.doc(`users/${uid}`);
+
+  const role = await db.runTransaction(async (transaction) => {
+    const profile = await transaction.get(ref);
+    const role = claims?.role ?? profile.get('role') ?? 'owner';
+    if (!profile.exists) {
+      const subscription = startTrial(clock.now());
+      transaction.create(ref, { role, address: address.value, language, subscription, feeds: {} });
+    }
+    return role;
+  });
+
+  // On the user and not in the custom token, where a role would outlive a demotion.
+  if (!claims?.role) await auth.setCustomUserClaims(uid, { ...claims, role });
+  return { uid, role, address: address.value };
+}

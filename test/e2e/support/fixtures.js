@@ -1,0 +1,31 @@
+import { test as base, expect } from '@playwright/test';
+import { newPhoneProfile } from '../../support/chromium.js';
+import { openApp } from './phone.js';
+
+export { expect };
+export { admin } from '../../support/admin.js';
+export { signedInClient } from '../../support/client.js';
+export { latestCode, messagesTo, newAddress, newPhoneNumber } from '../../support/inbox.js';
+export { words } from '../../support/words.js';
+export { setAirplaneMode, signIn } from './phone.js';
+
+export const test = base.extend({
+  /** `openPhone({ language })` opens the app in a new, isolated profile and gives its page. */
+  async openPhone({ browser }, provide) {
+    const profiles = [];
+    const uncaught = [];
+
+    await provide(async (options) => {
+      const profile = await newPhoneProfile(browser, options);
+      profiles.push(profile);
+      profile.on('weberror', (event) => uncaught.push(event.error()));
+      return openApp(profile);
+    });
+
+    for (const profile of profiles) {
+      await profile.unrouteAll({ behavior: 'ignoreErrors' });
+      await profile.close();
+    }
+    expect(uncaught, 'uncaught errors in the app').toEqual([]);
+  },
+});
