@@ -13,7 +13,7 @@ import { exportApp } from '../support/exportApp.js';
 const webFolder = (ports) => path.join(scratchFolder(ports.app), 'web');
 
 /** Below the range that systems give to outgoing connections, so the ports stay free until used. */
-async function findFreePorts() {
+export async function findFreePorts() {
   const ports = portsFrom(20_000 + 20 * randomInt(600));
   return (await findBusyPort(ports)) ? findFreePorts() : ports;
 }
