@@ -18,6 +18,7 @@ export const createFarm = (farmId, fields) => [
   change('create', farmId, { fields: { ...NEW_FARM, ...fields } }),
 ];
 
-export const updateFarm = (farmId, fields) => [change('update', farmId, { fields })];
+export const updateFarm = (farmId, fields) =>
+  Object.keys(fields).length > 0 ? [change('update', farmId, { fields })] : [];
 
 export const deleteFarm = (farmId) => [change('delete', farmId)];

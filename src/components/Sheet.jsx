@@ -4,36 +4,35 @@ import { COLOR, PHONE_WIDTH, RADIUS, SPACE } from '../constants/theme.js';
 import { useWords } from '../hooks/useWords.js';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import Mirrored from './Mirrored';
 import Row from './Row';
 
 /** A bottom sheet, open for as long as it is rendered. Its `footer` stays pinned. */
 export default function Sheet({ title, subtitle, onClose, footer, children }) {
-  const { t, direction } = useWords();
+  const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        dir={direction}
-        style={[styles.stage, { direction }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: bottom + SPACE.md }]}>
-          <Row gap={0} align="flex-start" style={styles.head}>
-            <View style={styles.titles}>
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
-              {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
-            </View>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </KeyboardAvoidingView>
+      <Mirrored>
+        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.sheet, { paddingBottom: bottom + SPACE.md }]}>
+            <Row gap={0} align="flex-start" style={styles.head}>
+              <View style={styles.titles}>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
+              </View>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </Mirrored>
     </Modal>
   );
 }

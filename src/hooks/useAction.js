@@ -24,5 +24,7 @@ export function useAction(action, { once = false } = {}) {
     }
   }
 
-  return { run, busy, done, error, problem: error && explain(error) };
+  const reset = () => setState((state) => (state.error ? {} : state));
+
+  return { run, reset, busy, done, error, problem: error && explain(error) };
 }

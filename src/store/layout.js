@@ -24,7 +24,7 @@ export function chunksHolding(feedId, entity, collection, changed) {
 }
 
 export async function loadSaved(disk) {
-  const saved = { pulled: {}, writes: [], drafts: {} };
+  const saved = { pulled: {}, cursors: {}, hasPulled: false, writes: [], drafts: {} };
   for (const [name, value] of await disk.readAll()) {
     const [folder, ...path] = name.split('/');
     if (folder === 'feeds') {

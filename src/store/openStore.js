@@ -20,8 +20,7 @@ function localActions({ get, set, disk }) {
     async close() {
       set({ closed: true });
       if (get().writes.length > 0) return;
-      await disk.remove('cursors');
-      await disk.remove('account');
+      for (const name of ['cursors', 'hasPulled', 'account']) await disk.remove(name);
       await disk.removeFolder('feeds');
     },
   };

@@ -15,7 +15,7 @@ export const refusalOf = ({ progress }, { seq }) => progress.verdicts[seq]?.refu
 
 /** An accepted change has settled once the pulled records hold it. */
 export const hasSettled = ({ progress, cursors }, { seq, change }) =>
-  progress.verdicts[seq]?.revision <= cursors?.[change.feedId];
+  progress.verdicts[seq]?.revision <= cursors[change.feedId];
 
 /** What is ready to send. Order matters, so nothing passes a write that may yet be undone. */
 export function* unsentItems({ writes, progress, heldIds }) {

@@ -39,6 +39,9 @@ export function selectUploadStatus(state, recordId) {
   return item && (refusalOf(state, item) ? 'refused' : 'pending');
 }
 
+export const wasDeletedHere = (state, recordId) =>
+  lastItemByRecord(state.writes).get(recordId)?.change.op === 'delete';
+
 export const countRefused = (state) =>
   state.writes.filter((write) => isRefused(state, write)).length;
 

@@ -31,13 +31,20 @@ export function syncActions({ get, set, rebuild, disk }) {
 
     async keepOnlyFeeds(feedIds) {
       const kept = (byFeed) =>
-        Object.fromEntries(Object.entries(byFeed ?? {}).filter(([id]) => feedIds.includes(id)));
+        Object.fromEntries(Object.entries(byFeed).filter(([id]) => feedIds.includes(id)));
       const dropped = Object.keys(get().pulled).filter((id) => !feedIds.includes(id));
-      if (dropped.length === 0 && get().cursors) return;
+      if (dropped.length === 0) return;
       const cursors = kept(get().cursors);
       await disk.save('cursors', cursors);
       rebuild({ cursors, pulled: kept(get().pulled) });
       for (const feedId of dropped) await disk.removeFolder(feedFolder(feedId));
+    },
+
+    /** Until a first pull has ended, an empty phone does not mean an empty account. */
+    async markPulled() {
+      if (get().hasPulled) return;
+      await disk.save('hasPulled', true);
+      set({ hasPulled: true });
     },
 
     /** After a whole pull, lets go of each accepted change that has settled or lost its feed. */

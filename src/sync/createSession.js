@@ -4,13 +4,13 @@ import { openStore } from '../store/openStore.js';
 import { createSync } from './createSync.js';
 
 /**
- * Who is using the phone. Its state is `{ user }`: that person's `{ store, sync }`, or null.
+ * Who is using the phone. Its state is a `stage` and, once signed in, the `user`'s `{ store, sync }`.
  * The phone remembers them itself, so their farms open without waiting for Firebase or the network.
  */
 export function createSession(services) {
   const { storage, backend, network, appState } = services;
   const phone = openDisk(storage, 'phone');
-  const session = createStore(() => ({ user: null }));
+  const session = createStore(() => ({ stage: 'starting', user: null }));
 
   async function open(account) {
     const store = await openStore(services, account);
@@ -20,13 +20,25 @@ export function createSession(services) {
       appState.onChange((inForeground) => (inForeground ? sync.resume() : sync.pause())),
     ];
     sync.resume();
-    session.setState({ user: { store, sync, listeners } });
+    session.setState({ stage: 'signedIn', user: { store, sync, listeners } });
+  }
+
+  async function restore() {
+    try {
+      const account = await phone.read('session');
+      if (account) await open(account);
+      else session.setState({ stage: 'signedOut' });
+    } catch {
+      session.setState({ stage: 'failed' });
+    }
   }
 
   return Object.assign(session, {
-    async restore() {
-      const account = await phone.read('session');
-      if (account) await open(account);
+    restore,
+
+    async start() {
+      await services.becomeSoleInstance(() => session.setState({ stage: 'otherTab' }));
+      await restore();
     },
 
     async signIn(address, code) {
@@ -41,7 +53,7 @@ export function createSession(services) {
       for (const listener of listeners) listener.remove();
       sync.pause();
       await store.close();
-      session.setState({ user: null });
+      session.setState({ stage: 'signedOut', user: null });
       await backend.signOut();
     },
   });

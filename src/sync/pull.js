@@ -16,7 +16,7 @@ async function readNews(backend, feedId, entity, cursor) {
 }
 
 async function pullFeed(store, backend, feedId, revisions) {
-  const cursor = store.getState().cursors?.[feedId] ?? 0;
+  const cursor = store.getState().cursors[feedId] ?? 0;
   const changed = Object.keys(ENTITIES).filter((entity) => revisions[entity] > cursor);
   if (changed.length === 0) return;
   const news = await Promise.all(
@@ -37,4 +37,5 @@ export async function pull(store, { backend }) {
     await pullFeed(store, backend, feedId, revisions);
   }
   await store.trimOutbox();
+  await store.markPulled();
 }

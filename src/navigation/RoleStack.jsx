@@ -1,0 +1,24 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from '../hooks/useUser.js';
+import { useWords } from '../hooks/useWords.js';
+import { ROUTES } from './routes.js';
+import ScreenGuard from './ScreenGuard';
+
+const Stack = createNativeStackNavigator();
+
+const guard = (props) => <ScreenGuard {...props} />;
+
+export default function RoleStack() {
+  const { direction } = useWords();
+  const role = useSelector((state) => state.account.role);
+  return (
+    <NavigationContainer key={role} direction={direction} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guard}>
+        {Object.entries(ROUTES[role]).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { showToast } from '../components/toast.js';
+import { useSelector, useUser } from '../hooks/useUser.js';
+import { useWords } from '../hooks/useWords.js';
+import FaultScreen from '../screens/Start/FaultScreen';
+import { selectFarm, wasDeletedHere } from '../store/selectors.js';
+
+/** Lets a screen take its farm for granted, and keeps a crash in it from ending the app. */
+export default function ScreenGuard({ route, navigation, children }) {
+  const { t } = useWords();
+  const { store } = useUser();
+  const farmId = route.params?.farmId;
+  const farmIsGone = useSelector((state) => Boolean(farmId) && !selectFarm(state, farmId));
+
+  const returnToFarms = useEffectEvent(() => {
+    if (!navigation.isFocused()) return;
+    const reason = wasDeletedHere(store.getState(), farmId) ? 'farms.deleted' : 'farms.gone';
+    showToast(t(reason), 'information-circle');
+    navigation.popToTop();
+  });
+  useEffect(() => {
+    if (farmIsGone) returnToFarms();
+  }, [farmIsGone]);
+
+  const renderFault = ({ resetErrorBoundary }) => (
+    <FaultScreen
+      onRetry={resetErrorBoundary}
+      onBack={navigation.canGoBack() && navigation.goBack}
+    />
+  );
+  return <ErrorBoundary fallbackRender={renderFault}>{!farmIsGone && children}</ErrorBoundary>;
+}

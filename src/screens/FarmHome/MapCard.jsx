@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { localArea } from '../../../domain/areaUnits.js';
+import { areaM2 } from '../../../domain/geometry/measure.js';
+import { countByHealth, countPalms } from '../../../domain/palms/grove.js';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Disc from '../../components/Disc';
+import EmptyState from '../../components/EmptyState';
+import Figures from '../../components/Figures';
+import Touchable from '../../components/Touchable';
+import { SPACE } from '../../constants/theme.js';
+import { useContentWidth } from '../../hooks/useContentWidth.js';
+import { useGrove, useIsOwner } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+import FarmPlan from '../Farms/FarmPlan';
+
+const PLAN_HEIGHT = 140;
+
+export default function MapCard({ farm }) {
+  const { t, format } = useWords();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const grove = useGrove(farm.id);
+  const width = useContentWidth();
+  const open = (route) => navigation.navigate(route, { farmId: farm.id });
+
+  if (!farm.boundary) {
+    return (
+      <Card flush>
+        <EmptyState
+          icon="map"
+          title={t('farms.notMapped')}
+          message={t(isOwner ? 'home.traceMessage' : 'home.ownerTraces')}
+        >
+          {isOwner && <Button label={t('home.trace')} onPress={() => open('MapDraw')} />}
+        </EmptyState>
+      </Card>
+    );
+  }
+
+  const health = countByHealth(grove);
+  const area = localArea(areaM2(farm.boundary), farm.region);
+  const figures = [
+    { value: format.number(countPalms(grove)), label: t('home.palms') },
+    {
+      value: format.number((health.get('watch') ?? 0) + (health.get('sick') ?? 0)),
+      label: t('home.needCare'),
+    },
+    {
+      value: format.number(area.value, area.value < 1 ? 2 : 1),
+      label: t(`map.units.${area.unit}`),
+    },
+  ];
+  return (
+    <Card flush>
+      <Touchable label={t('home.openMap')} onPress={() => open('FarmMap')}>
+        <FarmPlan boundary={farm.boundary} grove={grove} width={width} height={PLAN_HEIGHT} />
+        <View style={styles.expand}>
+          <Disc icon="expand" size={32} tone="onBar" />
+        </View>
+      </Touchable>
+      <Figures figures={figures} style={styles.figures} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  expand: { position: 'absolute', end: SPACE.sm, bottom: SPACE.sm },
+  figures: { paddingVertical: SPACE.md },
+});
