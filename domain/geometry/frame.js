@@ -1,0 +1,45 @@
+import { between, distance, dot, edgesOf, minus } from './planar.js';
+
+// Each is turned a hair clockwise, to settle the ties of a square and of a diamond.
+export const COMPASS_CORNERS = {
+  northWest: [-1, 1.001],
+  northEast: [1.001, 1],
+  southEast: [1, -1.001],
+  southWest: [-1.001, -1],
+};
+
+const SAME_LENGTH_M = 0.05;
+
+const northWestness = (point) => dot(point, COMPASS_CORNERS.northWest);
+const middleOf = ([a, b]) => between(a, b, 0.5);
+
+function longestEdge(ring) {
+  const edges = edgesOf(ring);
+  const longest = Math.max(...edges.map((edge) => distance(...edge)));
+  return edges
+    .filter((edge) => distance(...edge) >= longest - SAME_LENGTH_M)
+    .sort((a, b) => northWestness(middleOf(b)) - northWestness(middleOf(a)))[0];
+}
+
+/** A grid's own axes on the local plane: `u` runs along its rows and `v` across them. */
+function frameOf(origin, along, across) {
+  return {
+    fromPlane: (point) => [dot(minus(point, origin), along), dot(minus(point, origin), across)],
+    toPlane: (u, v) => origin.map((start, axis) => start + u * along[axis] + v * across[axis]),
+    /** Whether each axis grows towards a compass corner. */
+    headsFor: (corner) => ({
+      u: dot(along, COMPASS_CORNERS[corner]) > 0,
+      v: dot(across, COMPASS_CORNERS[corner]) > 0,
+    }),
+  };
+}
+
+/**
+ * The frame that starts at the north-western end of a ring's longest edge, with both axes leading
+ * away from the north-west. The compass decides everything, so the order of the corners does not.
+ */
+export function frameAlongLongestEdge(ring) {
+  const [start, end] = longestEdge(ring).sort((a, b) => northWestness(b) - northWestness(a));
+  const [x, y] = minus(end, start).map((part) => part / distance(start, end));
+  return frameOf(start, [x, y], northWestness([y, -x]) < 0 ? [y, -x] : [-y, x]);
+}

@@ -1,0 +1,21 @@
+/** Places to start looking for a farm from. Each position is approximate: the oasis or its town. */
+export const GROWING_REGIONS = [
+  { id: 'ahsa', country: 'SA', lat: 25.41, lng: 49.66 },
+  { id: 'qassim', country: 'SA', lat: 26.3, lng: 43.92 },
+  { id: 'madinah', country: 'SA', lat: 24.43, lng: 39.63 },
+  { id: 'kharj', country: 'SA', lat: 24.18, lng: 47.35 },
+  { id: 'ula', country: 'SA', lat: 26.64, lng: 37.91 },
+  { id: 'siwa', country: 'EG', lat: 29.2, lng: 25.54 },
+  { id: 'bahariya', country: 'EG', lat: 28.36, lng: 28.87 },
+  { id: 'aswan', country: 'EG', lat: 24.2, lng: 32.87 },
+  { id: 'tafilalet', country: 'MA', lat: 31.3, lng: -4.27 },
+  { id: 'draa', country: 'MA', lat: 30.33, lng: -5.82 },
+  { id: 'basra', country: 'IQ', lat: 30.45, lng: 47.96 },
+  { id: 'karbala', country: 'IQ', lat: 32.65, lng: 44.1 },
+  { id: 'ain', country: 'AE', lat: 24.216, lng: 55.768 },
+  { id: 'nizwa', country: 'OM', lat: 22.925, lng: 57.535 },
+  { id: 'biskra', country: 'DZ', lat: 34.71, lng: 5.38 },
+  { id: 'tozeur', country: 'TN', lat: 33.91, lng: 8.14 },
+  { id: 'khairpur', country: 'PK', lat: 27.56, lng: 68.78 },
+  { id: 'kech', country: 'PK', lat: 26.01, lng: 63.06 },
+];
