@@ -1,0 +1,73 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Row from '../../components/Row';
+import { MAP_COLOR } from '../../constants/mapTheme.js';
+import { COLOR, SPACE } from '../../constants/theme.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useWords } from '../../hooks/useWords.js';
+import { useMapBridge } from '../../map/useMapBridge.js';
+import MapButton from './MapButton';
+
+/** The imagery's logo and credits must stay uncovered. */
+const CREDITS_HEIGHT = 40;
+
+/** The map of a `drawing`, with its children as notices at the top and `buttons` at the bottom. */
+export default function FarmMap({ drawing, handlers, buttons, children }) {
+  const { t } = useWords();
+  const { MapCanvas } = useServices();
+  const { canvasRef, onEvent, isReady, hasImagery, hasFailed, retry, zoomBy } = useMapBridge(
+    drawing,
+    handlers,
+  );
+
+  if (hasFailed) {
+    return (
+      <EmptyState icon="map" title={t('map.failed.title')} message={t('map.failed.message')}>
+        <Button kind="outline" icon="refresh" label={t('map.failed.retry')} onPress={retry} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <View style={styles.map}>
+      <MapCanvas
+        ref={canvasRef}
+        view={drawing.view}
+        label={t('map.label')}
+        onEvent={onEvent}
+        dom={{ scrollEnabled: false, bounces: false, contentInsetAdjustmentBehavior: 'never' }}
+      />
+      <View style={styles.notices}>
+        {children}
+        {!hasImagery && <Banner tone="info" icon="cloud-offline" message={t('map.noImagery')} />}
+      </View>
+      {isReady ? (
+        <Row gap={SPACE.sm} style={styles.buttons}>
+          {buttons}
+          <View style={styles.gap} />
+          <MapButton icon="remove" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
+          <MapButton icon="add" label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
+        </Row>
+      ) : (
+        <ActivityIndicator
+          size="large"
+          color={COLOR.forest}
+          aria-label={t('map.loading')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const overlay = { position: 'absolute', start: SPACE.md, end: SPACE.md };
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLOR.ground },
+  notices: { ...overlay, top: SPACE.md, gap: SPACE.sm, pointerEvents: 'none' },
+  buttons: { ...overlay, bottom: CREDITS_HEIGHT, pointerEvents: 'box-none' },
+  gap: { flex: 1 },
+});
