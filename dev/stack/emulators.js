@@ -7,7 +7,8 @@ import { inProject, scratchFolder } from './paths.js';
 import { requireFirebaseCli } from './prerequisites.js';
 
 // Of all that the CLI prints: what the functions log above debug level, and errors in the rules.
-const WORTH_SHOWING = /^> (?!.*"severity":"DEBUG")|firestore\.rules:\d+|Failed to/;
+const WORTH_SHOWING =
+  /^> (?!.*"severity":"DEBUG")|firestore\.rules:\d+|Failed to (load|start|handle)/;
 
 function emulatorConfig({ ports, host, folder }) {
   const served = (name) => ({ host, port: ports[name] });

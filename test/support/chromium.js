@@ -8,8 +8,13 @@ if (!executablePath) {
 
 export const launchOptions = {
   executablePath,
-  // Routes catch what pages ask for. This also stops what Chromium looks up for itself.
-  args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`, '--disable-quic'],
+  args: [
+    // Routes catch what pages ask for. This also stops what Chromium looks up for itself.
+    `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
+    '--disable-quic',
+    // A page reloaded in airplane mode counts as public, and could never reach loopback again.
+    `--ip-address-space-overrides=${LOOPBACK}:0=public`,
+  ],
 };
 
 const LOCALES = { en: 'en-US', ar: 'ar-SA', ur: 'ur-PK' };
