@@ -1,0 +1,79 @@
+import { minus } from '../../../domain/geometry/planar.js';
+import { metresPerPoint, ZOOM } from '../../../src/map/zoom.js';
+import { AL_AHSA, box, positionAt } from '../../support/land.js';
+import { words } from '../../support/words.js';
+import { colourAt, stroke } from './touch.js';
+
+/** The middle of a small phone's map, clear of its hint and buttons. */
+const CLEAR_POINTS = { width: 320, height: 220 };
+
+/** Web Mercator, in points. */
+const worldPoint = ({ lat, lng }, zoom) =>
+  [lng / 360, -Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)].map(
+    (share) => share * 512 * 2 ** zoom,
+  );
+
+export const centredBox = (widthM, heightM) => box(widthM, heightM, [-widthM / 2, -heightM / 2]);
+
+/** The open map editor, worked by touch. Places are metres east and north of `centre`. */
+export function mapOn(page, { language = 'en', centre = AL_AHSA } = {}) {
+  const t = words(language);
+  const button = (key, values) => page.getByRole('button', { name: t(key, values), exact: true });
+  const canvas = page.getByRole('region', { name: t('map.label') });
+  let zoom = ZOOM.farm;
+
+  async function pointAt(place) {
+    const { x, y, width, height } = await canvas.boundingBox();
+    const position = positionAt(place, { origin: centre });
+    const [right, down] = minus(worldPoint(position, zoom), worldPoint(centre, zoom));
+    return [x + width / 2 + right, y + height / 2 + down];
+  }
+
+  async function zoomBy(steps) {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    for (let step = 0; step < Math.abs(steps); step++) {
+      await button(steps > 0 ? 'map.zoomIn' : 'map.zoomOut').tap();
+    }
+    zoom += steps;
+  }
+
+  return {
+    button,
+    pointAt,
+    zoomBy,
+    colourAt: async (place) => colourAt(page, await pointAt(place)),
+    pin: (number) => page.getByLabel(String(number), { exact: true }),
+
+    /** Answers the sheet that asks where the farm is. */
+    async pasteCentre(text = `${centre.lat}, ${centre.lng}`) {
+      await page.getByRole('textbox', { name: t('map.place.coordinates') }).fill(text);
+      await button('map.place.go').tap();
+      await button('map.zoomIn').waitFor();
+      zoom = ZOOM.farm;
+    },
+
+    zoomToFit(widthM, heightM) {
+      const needed = Math.max(widthM / CLEAR_POINTS.width, heightM / CLEAR_POINTS.height);
+      return zoomBy(Math.floor(Math.log2(metresPerPoint(zoom, centre.lat) / needed)));
+    },
+
+    async tap(...places) {
+      for (const place of places) await page.touchscreen.tap(...(await pointAt(place)));
+    },
+
+    drag: async (from, to, options) =>
+      stroke(page, [[await pointAt(from), await pointAt(to)]], options),
+
+    async generate(spacing) {
+      await page.getByRole('textbox', { name: t('map.spacing') }).fill(String(spacing));
+      await button('map.generate').tap();
+    },
+
+    async save() {
+      // The label holds the count of palms, and Save is the screen's last button.
+      await page.getByRole('radio', { name: t('map.palms'), checked: true }).waitFor();
+      await page.getByRole('button').last().tap();
+      await button('home.openMap').waitFor();
+    },
+  };
+}
