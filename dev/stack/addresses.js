@@ -5,7 +5,7 @@ export const DEMO_PROJECT = { projectId: 'demo-sinwan', apiKey: 'demo-key', appI
 
 export const DEV_PORT = 8100;
 
-// The Firebase CLI opens the last four for its own use.
+// The Firebase CLI opens the last five for its own use.
 const LISTENERS = [
   'app',
   'inbox',
@@ -17,6 +17,7 @@ const LISTENERS = [
   'hub',
   'eventarc',
   'tasks',
+  'logging',
 ];
 
 /** A stack takes consecutive ports, so the app's port tells where everything else is. */

@@ -23,6 +23,7 @@ function emulatorConfig({ ports, host, folder }) {
       hub: internal('hub'),
       eventarc: internal('eventarc'),
       tasks: internal('tasks'),
+      logging: internal('logging'),
       ui: { enabled: false },
       // Lets rules tests keep their data in a project of their own.
       singleProjectMode: false,
