@@ -1,6 +1,6 @@
 // Usage: node dev/drawIcons.js, to redraw assets/ after a change to the mark.
 import { chromium } from '@playwright/test';
-import { MARK_PATHS } from '../src/constants/mark.js';
+import { MARK_PATH } from '../src/constants/mark.js';
 import { COLOR } from '../src/constants/theme.js';
 import { launchOptions } from '../test/support/chromium.js';
 
@@ -18,7 +18,7 @@ for (const { name, size, margin, ground } of ICONS) {
   await page.setContent(`
     <body style="margin: 0; background: ${ground}">
       <svg viewBox="${box}" display="block" fill="${COLOR.lime}" stroke="${COLOR.lime}">
-        <path d="${MARK_PATHS.join('')}" stroke-linejoin="round" />
+        <path d="${MARK_PATH}" stroke-linejoin="round" />
       </svg>
     </body>`);
   await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });

@@ -1,7 +1,7 @@
 // Two palms from one root, on a 100 × 100 canvas.
 
 const TRUNKS =
-  'M39 96C33 76 31 52 35.5 29h4C38.5 50 41 68 46.5 82 52 74 60 62 66 49l3.2 1.6C63.5 66 57 80 53 96Z';
+  'M38 96C31 76 29 52 33.5 29h4C36.5 50 39 70 45.5 84 53 79 64 69 72 56l3 2C68 72 58 83 53 96Z';
 
 // Each frond is its tip, and the point that it arches towards, seen from the crown's centre.
 const FRONDS = [
@@ -11,8 +11,8 @@ const FRONDS = [
   [-4, -26, 4, -14],
   [19, -20, 3, -19],
   [30, -3, 16, -15],
-  [22, 13, 17, -2],
-  [-11, 23, -12, 7],
+  [17, 16, 15, 1],
+  [-12, 23, -11, 8],
 ];
 
 function crown(x, y, scaleX, scaleY) {
@@ -23,4 +23,6 @@ function crown(x, y, scaleX, scaleY) {
   });
 }
 
-export const MARK_PATHS = [TRUNKS, ...crown(37.5, 29, 1, 1), ...crown(67.5, 50, -0.85, 0.78)];
+export const MARK_PATH = [TRUNKS, ...crown(35.5, 29, 1, 1), ...crown(73.5, 57, -0.76, 0.72)].join(
+  '',
+);

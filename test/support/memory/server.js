@@ -1,0 +1,56 @@
+import { farmFeed, PATH } from '../../../domain/feeds.js';
+import { startTrial } from '../../../domain/subscription.js';
+import { applyBatch } from '../../../functions/sync/applyBatch.js';
+import { createWorkspace } from '../../../functions/sync/workspace.js';
+import { newId, openHeadlessPhone } from '../headlessPhone.js';
+import { manualClock } from './clock.js';
+
+const overTheWire = (value) => value && JSON.parse(JSON.stringify(value));
+
+/** The real apply code over a Map in place of Firestore, for tests that need thousands of syncs. */
+export function memoryServer() {
+  const documents = new Map();
+  const clock = manualClock();
+  const read = (path) => overTheWire(documents.get(path));
+
+  const backend = {
+    async sendBatch(uid, batch) {
+      const workspace = createWorkspace(async (paths) => paths.map(read));
+      const verdicts = await applyBatch(workspace, { uid, ...overTheWire(batch) }, clock.now());
+      for (const [path, document] of workspace.edits()) documents.set(path, document);
+      return verdicts;
+    },
+    readUser: async (uid) => read(PATH.user(uid)),
+    async readPage({ feedId, entity, after, pageSize }) {
+      const folder = `${PATH.collection(feedId, entity)}/`;
+      const news = [...documents].filter(
+        ([path, { revision }]) => path.startsWith(folder) && revision > after,
+      );
+      const page = news.map(([path]) => read(path)).sort((a, b) => a.revision - b.revision);
+      return page.slice(0, pageSize);
+    },
+  };
+
+  return {
+    documents,
+    clock,
+    addUser(role = 'owner') {
+      const account = { uid: newId(), role, address: `${role}@example.com` };
+      const { uid, ...profile } = account;
+      documents.set(PATH.user(uid), {
+        ...profile,
+        subscription: startTrial(clock.now()),
+        feeds: {},
+      });
+      return account;
+    },
+    setAccess({ uid }, farmId, granted) {
+      const head = documents.get(PATH.feed(farmFeed(farmId)));
+      const { feeds } = documents.get(PATH.user(uid));
+      head.readers = granted ? [...head.readers, uid] : head.readers.filter((id) => id !== uid);
+      if (granted) feeds[farmFeed(farmId)] = head.revisions;
+      else delete feeds[farmFeed(farmId)];
+    },
+    openPhone: (account, options) => openHeadlessPhone({ backend, clock, account, ...options }),
+  };
+}
