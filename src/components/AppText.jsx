@@ -6,12 +6,26 @@ import { useWords } from '../hooks/useWords.js';
 // React Native mirrors 'left' in a right-to-left layout; a browser mirrors 'start'.
 const START = Platform.select({ web: 'start', default: 'left' });
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
+const DIGITS = /( ?\d(?:[\d,.:]*\d)? ?)/;
+const SYSTEM_FONT = { fontFamily: 'System' };
 
 /** The font follows the text, so figures stay compact in Urdu and Arabic names read well in English. */
 export function scriptOf(text, language) {
   if (!ARABIC_SCRIPT.test(text)) return 'en';
   return language === 'en' ? 'ar' : language;
 }
+
+// Nastaliq's own digits are too small to read in the sun.
+const withClearDigits = (text) =>
+  text.split(DIGITS).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} style={SYSTEM_FONT}>
+        {part}
+      </Text>
+    ),
+  );
 
 /** All text in the app. `variant` is a key of TYPE; `language` is for text in another language. */
 export default function AppText({
@@ -24,15 +38,16 @@ export default function AppText({
   ...rest
 }) {
   const words = useWords();
+  const script = scriptOf(String(children), language ?? words.language);
   const look = {
-    ...fontStyle(scriptOf(String(children), language ?? words.language), TYPE[variant]),
+    ...fontStyle(script, TYPE[variant]),
     color: color ?? TYPE[variant].color ?? COLOR.forest,
     textAlign: centered ? 'center' : START,
     writingDirection: words.direction,
   };
   return (
     <Text dir={words.direction} style={[look, style]} {...rest}>
-      {children}
+      {script === 'ur' && typeof children === 'string' ? withClearDigits(children) : children}
     </Text>
   );
 }

@@ -42,7 +42,7 @@ export function planPaths(boundary, grove, width, height) {
     };
   }
 
-  const radius = Math.min(LARGEST_CROWN, 0.42 * scale * Math.sqrt(areaM2(boundary) / count));
+  const radius = Math.min(LARGEST_CROWN, 0.33 * scale * Math.sqrt(areaM2(boundary) / count));
   const crownsOf = (palms) => palms.map((palm) => crownPath(place(palm), radius)).join('');
   const palms = listPalms(grove);
   return {
