@@ -8,6 +8,10 @@ import { listen } from '../stack/command.js';
 import { inProject } from '../stack/paths.js';
 import { SMS_GATEWAY } from './senders.js';
 
+const PAGE = inProject('dev/inbox/page');
+// Not every computer has a font with Urdu's letters.
+const FONT = inProject('node_modules/@expo-google-fonts/noto-sans-arabic/400Regular');
+
 function createMailServer(messages) {
   return new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -31,7 +35,7 @@ function createPageServer(messages, port) {
   return createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url, urlOf(port));
     if (pathname !== '/messages') {
-      return serveFiles(request, response, { public: inProject('dev/inbox/page') });
+      return serveFiles(request, response, { public: pathname.endsWith('.ttf') ? FONT : PAGE });
     }
     const to = searchParams.get('to');
     response.setHeader('Content-Type', 'application/json');

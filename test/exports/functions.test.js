@@ -4,7 +4,7 @@ import { isBuiltin } from 'node:module';
 import { before, test } from 'node:test';
 import { execa } from 'execa';
 import { inProject } from '../../dev/stack/paths.js';
-import { isTooling, readBundles } from './bundles.js';
+import { isTooling } from './bundles.js';
 
 const read = (...file) => readFileSync(inProject(...file), 'utf8');
 const { predeploy } = JSON.parse(read('firebase.json')).functions;
@@ -13,7 +13,7 @@ const { main, dependencies } = JSON.parse(read('functions/package.json'));
 before(() => execa(predeploy, { shell: true, cwd: inProject() }));
 
 test('the functions bundle holds the domain, and no dev, test or bench file', () => {
-  const [{ sources }] = readBundles(inProject('functions/dist'));
+  const { sources } = JSON.parse(read('functions', `${main}.map`));
   assert.ok(sources.includes('../../domain/address.js'));
   assert.deepEqual(sources.filter(isTooling), []);
 });

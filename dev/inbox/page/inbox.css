@@ -1,9 +1,15 @@
+@font-face {
+  font-family: 'Noto Sans Arabic';
+  src: url('NotoSansArabic_400Regular.ttf');
+  unicode-range: U+0600-06FF;
+}
 body {
   margin: 0;
   background: #f8faf5;
   color: #012b13;
   font:
-    16px/1.6 system-ui,
+    16px/1.6 'Noto Sans Arabic',
+    system-ui,
     sans-serif;
 }
 body > * {
