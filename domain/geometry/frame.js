@@ -25,7 +25,10 @@ function longestEdge(ring) {
 function frameOf(origin, along, across) {
   return {
     fromPlane: (point) => [dot(minus(point, origin), along), dot(minus(point, origin), across)],
-    toPlane: (u, v) => origin.map((start, axis) => start + u * along[axis] + v * across[axis]),
+    toPlane: (u, v) => [
+      origin[0] + u * along[0] + v * across[0],
+      origin[1] + u * along[1] + v * across[1],
+    ],
     /** Whether each axis grows towards a compass corner. */
     headsFor: (corner) => ({
       u: dot(along, COMPASS_CORNERS[corner]) > 0,

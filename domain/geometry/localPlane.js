@@ -3,6 +3,7 @@ import { bbox } from '@turf/bbox';
 const EQUATOR_RADIUS_M = 6378137;
 const ECCENTRICITY_SQUARED = 0.00669437999014;
 const RADIANS = Math.PI / 180;
+const DEGREES = 180 / Math.PI;
 
 /**
  * Metres east (x) and north (y) of an origin on the WGS84 ellipsoid.
@@ -10,39 +11,48 @@ const RADIANS = Math.PI / 180;
  * A second-order series around the origin: across a farm it keeps a spacing true to a hundredth of
  * a millimetre, and it needs no trigonometry for each point.
  */
-export function planeAt(origin) {
-  const sin = Math.sin(origin.lat * RADIANS);
-  const cos = Math.cos(origin.lat * RADIANS);
-  const squash = 1 - ECCENTRICITY_SQUARED * sin * sin;
-  const normalRadius = EQUATOR_RADIUS_M / Math.sqrt(squash);
-  const meridianRadius = (normalRadius * (1 - ECCENTRICITY_SQUARED)) / squash;
-  const meridianGrowth = (1.5 * ECCENTRICITY_SQUARED * sin * cos) / squash;
-  const parallelBend = sin / cos / (2 * normalRadius);
-  const parallelRadius = (rise) =>
-    normalRadius * cos - meridianRadius * rise * (sin + (cos * rise) / 2);
+class LocalPlane {
+  constructor(origin) {
+    const sin = Math.sin(origin.lat * RADIANS);
+    const cos = Math.cos(origin.lat * RADIANS);
+    const squash = 1 - ECCENTRICITY_SQUARED * sin * sin;
+    this.origin = origin;
+    this.sin = sin;
+    this.cos = cos;
+    this.normalRadius = EQUATOR_RADIUS_M / Math.sqrt(squash);
+    this.meridianRadius = (this.normalRadius * (1 - ECCENTRICITY_SQUARED)) / squash;
+    this.meridianGrowth = (1.5 * ECCENTRICITY_SQUARED * sin * cos) / squash;
+    this.parallelBend = sin / cos / (2 * this.normalRadius);
+  }
 
-  return {
-    toMetres(lng, lat) {
-      const rise = (lat - origin.lat) * RADIANS;
-      const x = (lng - origin.lng) * RADIANS * parallelRadius(rise);
-      return [x, meridianRadius * rise * (1 + meridianGrowth * rise) + parallelBend * x * x];
-    },
+  /** The radius of the parallel that lies `rise` radians north of the origin. */
+  parallelRadius(rise) {
+    const { sin, cos, normalRadius, meridianRadius } = this;
+    return normalRadius * cos - meridianRadius * rise * (sin + (cos * rise) / 2);
+  }
 
-    toDegrees(x, y) {
-      const arc = (y - parallelBend * x * x) / meridianRadius;
-      const rise = arc * (1 - meridianGrowth * arc);
-      return {
-        lat: origin.lat + rise / RADIANS,
-        lng: origin.lng + x / parallelRadius(rise) / RADIANS,
-      };
-    },
-  };
+  toMetres(lng, lat) {
+    const { origin, meridianRadius, meridianGrowth, parallelBend } = this;
+    const rise = (lat - origin.lat) * RADIANS;
+    const x = (lng - origin.lng) * RADIANS * this.parallelRadius(rise);
+    return [x, meridianRadius * rise * (1 + meridianGrowth * rise) + parallelBend * x * x];
+  }
+
+  toDegrees(x, y) {
+    const { origin, meridianRadius, meridianGrowth, parallelBend } = this;
+    const arc = (y - parallelBend * x * x) / meridianRadius;
+    const rise = arc * (1 - meridianGrowth * arc);
+    return {
+      lat: origin.lat + rise * DEGREES,
+      lng: origin.lng + (x / this.parallelRadius(rise)) * DEGREES,
+    };
+  }
 }
 
 /** The plane centred on a polygon, the same whatever its winding or first corner. */
 export function planeAround(polygon) {
   const [west, south, east, north] = bbox(polygon);
-  return planeAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
+  return new LocalPlane({ lat: (south + north) / 2, lng: (west + east) / 2 });
 }
 
 export const ringInMetres = (ring, plane) => ring.map(([lng, lat]) => plane.toMetres(lng, lat));

@@ -1,26 +1,16 @@
-import { sum } from './planar.js';
+import { minus, sum } from './planar.js';
 import { lineAt } from './scanline.js';
 
-// Over this length a straight row is a parabola in degrees to within a hundredth of a millimetre.
-const STRETCH_M = 800;
+const lengthOf = ({ first, last }) => last - first + 1;
 
-/**
- * Fills `palms` with `count` evenly spaced ones from `start` on. Only three points of the stretch
- * are projected; the palms follow the parabola through them, which is several times as fast.
- */
-function fillStretch(palms, { start, count, firstNumber, positionAt }) {
-  const [near, middle, far] = [0, count / 2, count].map(positionAt);
-  const bend = (axis) => (2 * (near[axis] - 2 * middle[axis] + far[axis])) / count ** 2;
-  const slope = (axis) => (far[axis] - near[axis]) / count - bend(axis) * count;
-  const [lat, latSlope, latBend] = [near.lat, slope('lat'), bend('lat')];
-  const [lng, lngSlope, lngBend] = [near.lng, slope('lng'), bend('lng')];
-
+// The only work done for each palm. It stays small and free of closures, for the engine to inline.
+function fillRun(palms, plane, { start, count, firstNumber, rowOrigin, stride, from, columnStep }) {
+  const [x, y] = rowOrigin;
+  const [strideX, strideY] = stride;
   for (let step = 0; step < count; step++) {
-    palms[start + step] = {
-      number: firstNumber + start + step,
-      lat: lat + step * (latSlope + step * latBend),
-      lng: lng + step * (lngSlope + step * lngBend),
-    };
+    const column = from + step * columnStep;
+    const { lat, lng } = plane.toDegrees(x + column * strideX, y + column * strideY);
+    palms[start + step] = { number: firstNumber + start + step, lat, lng };
   }
 }
 
@@ -31,21 +21,17 @@ export function numberPalms(runs, { plane, frame, spacingM, firstNumber, startCo
   const inOrder = [...runs].sort(
     (a, b) => (a.row - b.row) * rowStep || (a.first - b.first) * columnStep,
   );
-  const lengthOf = ({ first, last }) => last - first + 1;
-  const stretch = Math.floor(STRETCH_M / spacingM);
+  const pointAt = (column, row) => frame.toPlane(lineAt(column, spacingM), lineAt(row, spacingM));
+  const stride = minus(pointAt(1, 0), pointAt(0, 0));
   const palms = new Array(sum(runs.map(lengthOf)));
   let start = 0;
 
   for (const run of inOrder) {
-    const v = lineAt(run.row, spacingM);
-    for (let done = 0; done < lengthOf(run); done += stretch) {
-      const column = (backwards.u ? run.last : run.first) + done * columnStep;
-      const positionAt = (step) =>
-        plane.toDegrees(...frame.toPlane(lineAt(column + step * columnStep, spacingM), v));
-      const count = Math.min(stretch, lengthOf(run) - done);
-      fillStretch(palms, { start, count, firstNumber, positionAt });
-      start += count;
-    }
+    const count = lengthOf(run);
+    const from = backwards.u ? run.last : run.first;
+    const rowOrigin = pointAt(0, run.row);
+    fillRun(palms, plane, { start, count, firstNumber, rowOrigin, stride, from, columnStep });
+    start += count;
   }
   return palms;
 }

@@ -1,4 +1,7 @@
-import { COLOR } from './theme.js';
+import { COLOR, RADIUS } from './theme.js';
+
+/** How far the map runs on under the rounded top of the panel below it. */
+export const PANEL_OVERLAP = RADIUS.sheet;
 
 /** Everything drawn over imagery is light with a dark edge, or the reverse, to show on any ground. */
 export const MAP_COLOR = {

@@ -1,19 +1,26 @@
-import { useDOMImperativeHandle } from 'expo/dom';
+import { IS_DOM, useDOMImperativeHandle } from 'expo/dom';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { PANEL_OVERLAP } from '../constants/mapTheme.js';
 import { createController } from './controller/createController.js';
 
 /**
  * The page side of the map: the body of a DOM component. Commands come in through `ref.run`, and
- * events go out through `onEvent`. `view` and `label` are read once, when the map opens.
+ * events go out through `onEvent`. The other props are read once, when the map opens.
  */
-export default function GlCanvas({ ref, loadEngine, view, label, onEvent }) {
+export default function GlCanvas({ ref, engine, view, label, onEvent }) {
   const container = useRef(null);
   const controller = useRef(null);
 
-  const load = useEffectEvent(loadEngine);
   const report = useEffectEvent((event, detail = null) => onEvent(event, detail));
-  const start = useEffectEvent(() => ({ view, label, container: container.current }));
+  const open = useEffectEvent(() => {
+    try {
+      const setup = { engine, view, label, container: container.current, report };
+      controller.current = createController(setup);
+    } catch (error) {
+      report('failure', error.message);
+    }
+  });
 
   useDOMImperativeHandle(
     ref,
@@ -22,24 +29,26 @@ export default function GlCanvas({ ref, loadEngine, view, label, onEvent }) {
   );
 
   useEffect(() => {
-    let isWanted = true;
-    load()
-      .then((engine) => {
-        if (isWanted) controller.current = createController({ engine, report, ...start() });
-      })
-      .catch((error) => report('failure', error.message));
+    open();
     return () => {
-      isWanted = false;
       controller.current?.close();
       controller.current = null;
     };
   }, []);
 
-  return <div ref={container} dir="ltr" style={FILL} />;
+  return (
+    <>
+      <style>{RAISED_CREDITS}</style>
+      <div ref={container} dir="ltr" style={FILL} />
+    </>
+  );
 }
 
+const RAISED_CREDITS = `div[class*='gl-ctrl-bottom'] { bottom: ${PANEL_OVERLAP}px }`;
+
 const FILL = {
-  position: 'absolute',
+  // On a phone the map has a page to itself, whose root has no height to fill.
+  position: IS_DOM ? 'fixed' : 'absolute',
   inset: 0,
   touchAction: 'none',
   userSelect: 'none',

@@ -56,7 +56,11 @@ export function useMapBridge(drawing, handlers) {
     isReady: page !== null,
     hasImagery,
     hasFailed,
-    retry: () => setHasFailed(false),
+    retry() {
+      // Expo binds a ref to a new web view only while the ref is empty.
+      canvasRef.current = null;
+      setHasFailed(false);
+    },
     zoomBy: (steps) => page.send('zoomBy', steps),
   };
 }

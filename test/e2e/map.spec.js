@@ -289,3 +289,28 @@ test('Arabic mirrors the controls and not the map', async ({ openPhone }) => {
   const sideOf = async (key) => (await map.button(key).boundingBox()).x;
   expect(await sideOf('map.zoomIn')).toBeLessThan(await sideOf('map.locate'));
 });
+
+test('with no imagery the map says so, and the farm still draws', async ({ page, map, farm }) => {
+  await page.evaluate(() => delete OffscreenCanvas.prototype.transferToImageBitmap);
+  await farm.openBlank();
+  await expect(page.getByText(t('map.noImagery'))).toBeVisible();
+  await map.tap(...FARM);
+  await map.generate(8);
+  await expectColour(map, placeOf(25), MAP_COLOR.palm);
+  await expectColour(map, [45, 0], MAP_COLOR.ground);
+});
+
+test('a map that fails to open can be opened again', async ({ page, map, farm }) => {
+  await createFarm(page, { name: farm.name });
+  const restoreGraphics = await page.evaluateHandle(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = () => null;
+    return () => Object.assign(HTMLCanvasElement.prototype, { getContext });
+  });
+  await map.button('home.openMap').tap();
+  await expect(page.getByText(t('map.failed.title'))).toBeVisible();
+
+  await restoreGraphics.evaluate((restore) => void restore());
+  await map.button('map.failed.retry').tap();
+  await expect(map.button('map.zoomIn')).toBeVisible();
+});

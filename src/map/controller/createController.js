@@ -5,7 +5,7 @@ import { createScene } from './scene.js';
 import { createTools } from './tools.js';
 
 // Leaves room for the hint above a farm, and for the buttons and credits below it.
-const FIT = { padding: { top: 72, bottom: 104, left: 28, right: 28 }, maxZoom: ZOOM.palm };
+const FIT = { padding: { top: 72, bottom: 120, left: 28, right: 28 }, maxZoom: ZOOM.palm };
 
 function openMap(engine, container, { view, label }) {
   const map = new engine.gl.Map({

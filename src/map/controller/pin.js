@@ -24,7 +24,7 @@ const disc = (size, background, edgeColor) =>
 export function createPin(gl, map) {
   const badge = part({
     padding: '4px 12px',
-    font: 'bold 16px/22px system-ui, sans-serif',
+    font: 'bold 16px/22px sans-serif',
     background: MAP_COLOR.badge,
     color: MAP_COLOR.badgeText,
     transition: 'top 120ms',

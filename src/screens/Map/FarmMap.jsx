@@ -4,7 +4,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
-import { MAP_COLOR } from '../../constants/mapTheme.js';
+import { MAP_COLOR, PANEL_OVERLAP } from '../../constants/mapTheme.js';
 import { COLOR, SPACE } from '../../constants/theme.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useWords } from '../../hooks/useWords.js';
@@ -12,7 +12,7 @@ import { useMapBridge } from '../../map/useMapBridge.js';
 import MapButton from './MapButton';
 
 /** The imagery's logo and credits must stay uncovered. */
-const CREDITS_HEIGHT = 40;
+const CREDITS_HEIGHT = 36;
 
 /** The map of a `drawing`, with its children as notices at the top and `buttons` at the bottom. */
 export default function FarmMap({ drawing, handlers, buttons, children }) {
@@ -68,6 +68,6 @@ const overlay = { position: 'absolute', start: SPACE.md, end: SPACE.md };
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLOR.ground },
   notices: { ...overlay, top: SPACE.md, gap: SPACE.sm, pointerEvents: 'none' },
-  buttons: { ...overlay, bottom: CREDITS_HEIGHT, pointerEvents: 'box-none' },
-  gap: { flex: 1 },
+  buttons: { ...overlay, bottom: PANEL_OVERLAP + CREDITS_HEIGHT, pointerEvents: 'box-none' },
+  gap: { flex: 1, pointerEvents: 'none' },
 });

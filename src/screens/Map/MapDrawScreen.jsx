@@ -4,7 +4,6 @@ import Segments from '../../components/Segments';
 import { useFarm, useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import BoundaryStep from './BoundaryStep';
-import { hasChanges } from './editor/plan.js';
 import { useEditor } from './editor/useEditor.js';
 import EditorNotices from './EditorNotices';
 import FarmMap from './FarmMap';
@@ -65,9 +64,6 @@ export default function MapDrawScreen({ route }) {
       <MapButton icon="locate" label={t('map.locate')} onPress={placing.locate} />
       {step === 'boundary' && (
         <MapButton icon="search" label={t('map.find')} onPress={placing.ask} />
-      )}
-      {step === 'boundary' && hasChanges(plan) && (
-        <MapButton icon="trash-outline" label={t('map.startOver')} onPress={editor.startOver} />
       )}
     </>
   );

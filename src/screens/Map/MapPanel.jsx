@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { COLOR, SPACE } from '../../constants/theme.js';
+import { PANEL_OVERLAP } from '../../constants/mapTheme.js';
+import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
 
 /** The controls under the map. They scroll when the keyboard or large text leaves too little room. */
 export default function MapPanel({ children }) {
@@ -17,6 +18,12 @@ export default function MapPanel({ children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, backgroundColor: COLOR.card },
-  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.md },
+  panel: {
+    flexGrow: 0,
+    marginTop: -PANEL_OVERLAP,
+    backgroundColor: COLOR.card,
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+  },
+  content: { padding: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
 });

@@ -21,6 +21,6 @@ export function useAreaFigure(rings, region) {
     return localArea(areaM2(polygon), region ?? places?.suggestRegion(centroidOf(polygon)));
   }, [rings, region, places]);
 
-  if (value === 0) return { value: '–', label: t('map.area') };
+  if (value < 0.005) return { value: '–', label: t('map.area') };
   return { value: format.number(value, value < 10 ? 2 : 1), label: t(`map.units.${unit}`) };
 }

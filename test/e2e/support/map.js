@@ -5,7 +5,7 @@ import { words } from '../../support/words.js';
 import { colourAt, stroke } from './touch.js';
 
 /** The middle of a small phone's map, clear of its hint and buttons. */
-const CLEAR_POINTS = { width: 320, height: 220 };
+const CLEAR_POINTS = { width: 320, height: 200 };
 
 /** Web Mercator, in points. */
 const worldPoint = ({ lat, lng }, zoom) =>
