@@ -35,8 +35,16 @@ export function expandRanges(ranges) {
 export const countRanges = (ranges) =>
   ranges.reduce((count, [first, last]) => count + last - first + 1, 0);
 
-export const rangesInclude = (ranges, number) =>
-  ranges.some((range) => range[0] <= number && number <= range[1]);
+export function rangesInclude(ranges, number) {
+  let low = 0;
+  let high = ranges.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ranges[middle][1] < number) low = middle + 1;
+    else high = middle;
+  }
+  return low < ranges.length && ranges[low][0] <= number;
+}
 
 export function subtractRanges(ranges, cuts) {
   const kept = [];

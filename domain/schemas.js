@@ -47,5 +47,10 @@ export const noteSchema = string().trim().max(MAX_NOTE_LENGTH);
 export const satisfying = (isValid) => mixed().test({ skipAbsent: true, test: (v) => isValid(v) });
 export const daySchema = satisfying((day) => typeof day === 'string' && isDay(day));
 
+export const pastDaySchema = (today) =>
+  daySchema
+    .required()
+    .test({ test: (day) => !(day > today), message: () => ({ code: 'futureDay' }) });
+
 export const exactly = (shape) => object(shape).noUnknown().required();
 export const passes = (schema, value) => schema.isValidSync(value, { strict: true });

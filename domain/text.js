@@ -12,3 +12,17 @@ export function toPlainText(text) {
     .replace(INVISIBLE_MARKS, '')
     .trim();
 }
+
+/** A name without what varies between spellings of it: case, marks, spaces, "Al-", letter forms. */
+export function foldName(text) {
+  return toPlainText(text)
+    .normalize('NFD')
+    .replace(/[\p{M}ـʻʼʾʿ]/gu, '')
+    .toLowerCase()
+    .replace(/[ىیے]/g, 'ي')
+    .replace(/ک/g, 'ك')
+    .replace(/[ةۃہھ]/g, 'ه')
+    .replace(/ٱ/g, 'ا')
+    .replace(/^([ae]l[\s\p{Pd}]+|ال)/u, '')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}

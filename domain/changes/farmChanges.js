@@ -1,4 +1,4 @@
-import { farmFeed } from '../feeds.js';
+import { recordChanges } from './recordChanges.js';
 
 const NEW_FARM = {
   boundary: null,
@@ -10,15 +10,11 @@ const NEW_FARM = {
   topUpPct: 0,
 };
 
-const change = (op, id, body) => ({ feedId: farmFeed(id), entity: 'farms', op, id, ...body });
+const farms = recordChanges('farms');
 
-// Like every builder in this folder, these return a list of changes for the store to write.
+export const createFarm = (farmId, fields) =>
+  farms.create(farmId, farmId, { ...NEW_FARM, ...fields });
 
-export const createFarm = (farmId, fields) => [
-  change('create', farmId, { fields: { ...NEW_FARM, ...fields } }),
-];
+export const updateFarm = (farmId, fields) => farms.update(farmId, farmId, fields);
 
-export const updateFarm = (farmId, fields) =>
-  Object.keys(fields).length > 0 ? [change('update', farmId, { fields })] : [];
-
-export const deleteFarm = (farmId) => [change('delete', farmId)];
+export const deleteFarm = (farmId) => farms.delete(farmId, farmId);

@@ -1,7 +1,14 @@
 import { farmFeed } from '../feeds.js';
-import { COLUMNS } from '../palms/block.js';
+import { columnOf, COLUMNS } from '../palms/block.js';
+import { groupSlots } from '../palms/columns.js';
+import { nextPalmNumber } from '../palms/grove.js';
 import { BLOCK_SIZE, blockIdAt, parsePalmId } from '../palms/ids.js';
 import { slotsByBlock } from '../palms/palmSet.js';
+import { idOfHit, repeatedNumbers } from '../palms/scan.js';
+import { expandRanges } from '../ranges.js';
+
+// As many as fit in one write. The owner is asked again about any others.
+const MOST_RENUMBERED = 10000;
 
 function change(farmId, op, blockId, body) {
   return { feedId: farmFeed(farmId), entity: 'palms', op, id: blockId, ...body };
@@ -36,3 +43,33 @@ export function editPalms(farmId, palms) {
 
 export const removePalms = (farmId, palmSet) =>
   slotsByBlock(palmSet).map(([id, slots]) => change(farmId, 'delete', id, { slots }));
+
+/**
+ * Sets fields on many palms. Gives the `changes`, and the `undo` that restores each palm's own
+ * earlier value wherever nobody has changed it since.
+ */
+export function setOnPalms(farmId, grove, palmSet, fields) {
+  const editEachBlock = (editsFor) =>
+    slotsByBlock(palmSet).map(([id, slots]) => {
+      const edits = Object.keys(fields).flatMap((field) => editsFor(field, slots, grove.get(id)));
+      return change(farmId, 'update', id, { edits });
+    });
+  const restore = (field, slots, block) =>
+    groupSlots(expandRanges(slots), (slot) => columnOf(block, field)[slot]).map(
+      ([value, ranges]) => ({ field, slots: ranges, value, undoes: fields[field] }),
+    );
+  return {
+    changes: editEachBlock((field, slots) => ({ field, slots, value: fields[field] })),
+    undo: editEachBlock(restore),
+  };
+}
+
+/** Of the palms that share a number, all but one get new ones. */
+export function renumberRepeats(farmId, grove) {
+  const first = nextPalmNumber(grove);
+  const repeats = repeatedNumbers(grove).slice(0, MOST_RENUMBERED);
+  return editPalms(
+    farmId,
+    repeats.map((hit, index) => ({ id: idOfHit(hit), number: first + index })),
+  );
+}

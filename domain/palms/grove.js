@@ -1,4 +1,5 @@
 import { memoize } from '../memoize.js';
+import { totalByVariety, varietyKey } from '../varieties.js';
 import { columnOf, countStanding, palmsAt, standingSlots } from './block.js';
 import { parsePalmId } from './ids.js';
 
@@ -41,3 +42,13 @@ function counterOf(field) {
 
 export const countByHealth = counterOf('health');
 export const countByVariety = counterOf('variety');
+
+/** `[{ variety, total }]`, largest first, with the spellings of one name counted together. */
+export const varietiesOf = memoize((grove) => totalByVariety(countByVariety(grove)));
+
+/** A test that passes every spelling that this farm has of a variety. */
+export function isVariety(grove, variety) {
+  const stored = [...countByVariety(grove).keys()];
+  const spellings = stored.filter((spelling) => varietyKey(spelling) === varietyKey(variety));
+  return (spelling) => spellings.includes(spelling);
+}

@@ -1,5 +1,6 @@
 import { farms } from './farms.js';
 import { palms } from './palms.js';
+import { workEntries } from './workEntries.js';
 
 /**
  * Every kind of record, by the name of its collection:
@@ -8,7 +9,7 @@ import { palms } from './palms.js';
  * - `nestedFields`: stored as JSON text, because Firestore refuses an array inside an array
  * - `pageSize`: how many records a pull asks for at once
  */
-export const ENTITIES = { farms, palms };
+export const ENTITIES = { farms, palms, workEntries };
 
 function convertNested(entity, source, convert) {
   const present = ENTITIES[entity].nestedFields.filter((field) => field in source);

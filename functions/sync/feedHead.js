@@ -25,7 +25,13 @@ function withPlanting(head, { id, fields: { plantingSize } }) {
   return { ...head, palmCount, plantings: { ...head.plantings, [plantingId]: plantingSize } };
 }
 
+function checkPalmsExist({ plantings }, palmSet = {}) {
+  const exists = ([plantingId, ranges]) => ranges.at(-1)[1] < plantings[plantingId];
+  if (!Object.entries(palmSet).every(exists)) throw new Refusal('missing');
+}
+
 function withEffects(head, change, before, after) {
+  checkPalmsExist(head, change.fields?.palms);
   switch (`${change.entity}.${change.op}`) {
     case 'palms.create':
       return withPlanting(head, change);

@@ -6,7 +6,7 @@ import { useWords } from '../hooks/useWords.js';
 // React Native mirrors 'left' in a right-to-left layout; a browser mirrors 'start'.
 const START = Platform.select({ web: 'start', default: 'left' });
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
-const DIGITS = /( ?\d(?:[\d,.:]*\d)? ?)/;
+const DIGITS = /( ?\d(?:[\d,.:]*\d)? ?| · )/;
 const SYSTEM_FONT = { fontFamily: 'System' };
 
 /** The font follows the text, so figures stay compact in Urdu and Arabic names read well in English. */

@@ -12,6 +12,7 @@ const KINDS = {
     box: { backgroundColor: COLOR.card, borderColor: COLOR.outline, borderWidth: 1 },
   },
   plain: { ink: COLOR.frond },
+  onForest: { ink: COLOR.lime },
   plainDanger: { ink: COLOR.danger },
 };
 

@@ -9,7 +9,9 @@ export default function List({ items, renderItem, header, empty, ...rest }) {
     <FlatList
       data={items}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={header && <View style={[styles.item, styles.header]}>{header}</View>}
+      ListHeaderComponent={
+        header ? <View style={[styles.item, styles.header]}>{header}</View> : null
+      }
       ListEmptyComponent={empty}
       initialNumToRender={8}
       windowSize={5}

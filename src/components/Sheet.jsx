@@ -6,6 +6,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Mirrored from './Mirrored';
 import Row from './Row';
+import TapGuard from './TapGuard';
 
 /** A bottom sheet, open for as long as it is rendered. Its `footer` stays pinned. */
 export default function Sheet({ title, subtitle, onClose, footer, children }) {
@@ -32,6 +33,7 @@ export default function Sheet({ title, subtitle, onClose, footer, children }) {
             {footer && <View style={styles.footer}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
+        <TapGuard />
       </Mirrored>
     </Modal>
   );

@@ -1,6 +1,16 @@
 import { useFormik, yupToFormErrors } from 'formik';
+import { useState } from 'react';
 import { useAction } from './useAction.js';
 import { useWords } from './useWords.js';
+
+function errorsIn(values, schema) {
+  try {
+    schema.validateSync(values, { abortEarly: false });
+    return {};
+  } catch (error) {
+    return yupToFormErrors(error);
+  }
+}
 
 /**
  * A form over a schema from domain/. `onSave` gets the clean values, and then just those that the
@@ -8,32 +18,34 @@ import { useWords } from './useWords.js';
  */
 export function useForm({ schema, initialValues, onSave }) {
   const { explain } = useWords();
+  const [opened] = useState(initialValues);
   const saving = useAction(onSave, { once: true });
   const formik = useFormik({
-    initialValues,
-    validate: (values) =>
-      schema.validate(values, { abortEarly: false }).then(() => ({}), yupToFormErrors),
+    initialValues: opened,
+    validateOnChange: false,
+    validate: (values) => errorsIn(values, schema),
     onSubmit(values) {
-      const clean = schema.cast(values);
-      const wasChanged = ([name]) => values[name] !== formik.initialValues[name];
+      const clean = schema.cast(values, { stripUnknown: true });
+      const wasChanged = ([name]) => values[name] !== opened[name];
       return saving.run(clean, Object.fromEntries(Object.entries(clean).filter(wasChanged)));
     },
   });
 
-  const tried = formik.submitCount > 0;
+  // Worked out afresh, since a schema can depend on more than the values.
+  const errors = formik.submitCount > 0 ? errorsIn(formik.values, schema) : {};
   return {
     values: formik.values,
     setValue: formik.setFieldValue,
     /** Props for the control that edits one value. */
     field: (name) => ({
       value: formik.values[name],
-      onChange: (value) => formik.setFieldValue(name, value, tried),
-      error: tried && formik.errors[name] ? explain(formik.errors[name]) : undefined,
+      onChange: (value) => formik.setFieldValue(name, value),
+      error: errors[name] && explain(errors[name]),
     }),
     submit: formik.submitForm,
     dirty: formik.dirty,
     busy: saving.busy,
     saved: saving.done,
-    problem: tried && !formik.isValid ? explain({ code: 'checkFields' }) : saving.problem,
+    problem: Object.keys(errors).length > 0 ? explain({ code: 'checkFields' }) : saving.problem,
   };
 }

@@ -1,6 +1,15 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import { selectFarm, selectGrove } from '../store/selectors.js';
+import { mayMakeChange } from '../../domain/changes/rules.js';
+import { farmFeed } from '../../domain/feeds.js';
+import {
+  listRecords,
+  selectCollection,
+  selectFarm,
+  selectGrove,
+  selectRecord,
+} from '../store/selectors.js';
+import { recordFor } from '../store/view.js';
 
 export const UserContext = createContext(null);
 
@@ -17,5 +26,16 @@ export const useIsOwner = () => useSelector((state) => state.account.role === 'o
 export const useFarm = (farmId) => useSelector(selectFarm, farmId);
 
 export const useGrove = (farmId) => useSelector(selectGrove, farmId);
+
+export const useFarmRecords = (farmId, entity) =>
+  listRecords(useSelector(selectCollection, farmFeed(farmId), entity));
+
+export const useFarmRecord = (farmId, entity, id) =>
+  useSelector(selectRecord, farmFeed(farmId), entity, id);
+
+export const useMayMake = (changes) =>
+  useSelector(({ account, feeds }) =>
+    changes.every((change) => mayMakeChange(account, change, recordFor(feeds, change))),
+  );
 
 export const useSyncStatus = (field) => useStore(useUser().sync, (status) => status[field]);

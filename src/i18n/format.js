@@ -1,4 +1,5 @@
 import { dateOf } from '../../domain/days.js';
+import { writeRanges } from '../../domain/palms/numberRanges.js';
 import { LANGUAGES } from './languages.js';
 
 /** Keeps a range, a signed number or a phone number in order inside right-to-left text. */
@@ -29,6 +30,9 @@ export function createFormat(language) {
     number,
     leftToRight,
     isolate,
+    facts: (...facts) => facts.filter(Boolean).map(isolate).join(' · '),
+    ranges: (ranges, most = 12) =>
+      leftToRight(writeRanges(ranges.slice(0, most)) + (ranges.length > most ? ' …' : '')),
     day: (day) => date(dateOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
     shortDay: (day) => date(dateOf(day), { day: 'numeric', month: 'short', year: 'numeric' }),
     moment: (time) =>

@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { clearToasts } from '../components/toast.js';
 import { useSelector } from '../hooks/useUser.js';
 import { useWords } from '../hooks/useWords.js';
 import { ROUTES } from './routes.js';
@@ -12,6 +14,7 @@ const guard = (props) => <ScreenGuard {...props} />;
 export default function RoleStack() {
   const { direction } = useWords();
   const role = useSelector((state) => state.account.role);
+  useEffect(() => clearToasts, []);
   return (
     <NavigationContainer key={role} direction={direction} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guard}>

@@ -35,8 +35,14 @@ const lastItemByRecord = memoize(
 
 /** 'pending' or 'refused' while a change to the record is in the outbox. */
 export function selectUploadStatus(state, recordId) {
+  if (!lastItemByRecord(state.writes).has(recordId)) return undefined;
+  return selectRefusal(state, recordId) ? 'refused' : 'pending';
+}
+
+/** Why the server refused the last change to the record, if it did. */
+export function selectRefusal(state, recordId) {
   const item = lastItemByRecord(state.writes).get(recordId);
-  return item && (refusalOf(state, item) ? 'refused' : 'pending');
+  return item && refusalOf(state, item);
 }
 
 export const wasDeletedHere = (state, recordId) =>

@@ -5,8 +5,9 @@ import { writeName } from './layout.js';
 import { inSendingOrder, numberChanges, withDependents } from './outbox.js';
 import { recordFor, withChanges } from './view.js';
 
+const isTooLarge = (changes) => JSON.stringify(changes).length > MAX_WRITE_CHARACTERS;
+
 function check({ account, feeds }, changes) {
-  if (JSON.stringify(changes).length > MAX_WRITE_CHARACTERS) throw new Refusal('tooLarge');
   for (const change of changes) {
     if (!isValidChange(change)) throw new Refusal('invalid');
     const record = recordFor(feeds, change);
@@ -29,9 +30,13 @@ export function writeActions({ get, set, rebuild, disk, clock }) {
   }
 
   return {
-    /** Saves all of the changes or none. A write on `hold` is not sent until it is released. */
-    async write(changes, { hold = false } = {}) {
+    /**
+     * Saves all of the changes or none, and only if their `undo` could be saved too.
+     * A write on `hold` is not sent until it is released.
+     */
+    async write(changes, { hold = false, undo = [] } = {}) {
       if (changes.length === 0) return undefined;
+      if ([changes, undo].some(isTooLarge)) throw new Refusal('tooLarge');
       check(get(), changes);
       const items = numberChanges(get(), changes);
       const write = { id: items[0].seq, updatedAt: clock.now(), items };

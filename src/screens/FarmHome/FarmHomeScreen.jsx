@@ -1,40 +1,48 @@
-import Card from '../../components/Card';
-import ListRow from '../../components/ListRow';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { idOfHit } from '../../../domain/palms/scan.js';
 import Screen from '../../components/Screen';
-import { useFarm, useIsOwner } from '../../hooks/useUser.js';
+import SearchField from '../../components/SearchField';
+import { SPACE } from '../../constants/theme.js';
+import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import PalmHits from '../Palms/PalmHits';
+import { usePalmSearch } from '../Palms/usePalmSearch.js';
 import SyncBadge from '../Sync/SyncBadge';
-import MapCard from './MapCard';
+import Overview from './Overview';
 
 export default function FarmHomeScreen({ navigation, route }) {
   const { t } = useWords();
   const { farmId } = route.params;
   const farm = useFarm(farmId);
-  const isOwner = useIsOwner();
-  const open = (name) => navigation.navigate(name, { farmId });
+  const [query, setQuery] = useState('');
+  const hits = usePalmSearch(farmId, query);
+
+  function openOnlyHit() {
+    if (hits?.length === 1) navigation.navigate('PalmDetail', { farmId, palmId: idOfHit(hits[0]) });
+  }
 
   return (
-    <Screen title={farm.name} actions={<SyncBadge />}>
-      <MapCard farm={farm} />
-      {isOwner && (
-        <Card flush>
-          <ListRow
-            icon="create"
-            title={t('farms.details')}
-            details={[t('farms.detailsHint')]}
-            onPress={() => open('FarmEditor')}
+    <Screen bare title={farm.name} actions={<SyncBadge />}>
+      {farm.boundary && (
+        <View style={styles.search}>
+          <SearchField
+            label={t('home.search')}
+            value={query}
+            onChange={setQuery}
+            onSubmitEditing={openOnlyHit}
           />
-          {farm.boundary && (
-            <ListRow
-              parted
-              icon="map"
-              title={t('home.editMap')}
-              details={[t('home.editMapHint')]}
-              onPress={() => open('MapDraw')}
-            />
-          )}
-        </Card>
+        </View>
+      )}
+      {hits ? (
+        <PalmHits farmId={farmId} hits={hits} emptyMessage={t('home.searchHint')} />
+      ) : (
+        <Overview farm={farm} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+});

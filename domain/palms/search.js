@@ -1,0 +1,46 @@
+import { rangesInclude } from '../ranges.js';
+import { HEALTH_STATES } from '../records/palmFields.js';
+import { foldName } from '../text.js';
+import { matchVariety, spellingsOf } from '../varieties.js';
+import { countByVariety, nextPalmNumber } from './grove.js';
+import { parseNumberRanges } from './numberRanges.js';
+import { scanPalms } from './scan.js';
+
+const among = (values) => (value) => values.includes(value);
+
+/** What one phrase asks for, as tests for `scanPalms`. A word may be unfinished. */
+function testsFor(grove, phrase, labels) {
+  const { ranges } = parseNumberRanges(phrase, nextPalmNumber(grove) - 1);
+  if (ranges?.length > 0) return { number: (number) => rangesInclude(ranges, number) };
+
+  const typed = foldName(phrase);
+  const begins = (name) =>
+    [name, ...name.split(' ')].some((word) => foldName(word).startsWith(typed));
+  if (typed === '') return null;
+  if (typed === foldName(labels.palm)) return {};
+
+  // A whole name means that variety alone: Ghur is not the start of Ghars.
+  const known = matchVariety(phrase);
+  const isMeant = (variety) =>
+    known ? variety === known : spellingsOf(variety ?? labels.unknown).some(begins);
+  const varieties = [...countByVariety(grove).keys()].filter(isMeant);
+  if (varieties.length > 0) return { variety: among(varieties) };
+
+  const states = HEALTH_STATES.filter((health) => [health, labels[health]].some(begins));
+  return states.length > 0 ? { health: among(states) } : null;
+}
+
+/**
+ * Finds palms by number, variety or health, or by several at once: "khalas sick". The `labels` are
+ * the user's words for each state of health, for `unknown` and for `palm`.
+ */
+export function searchPalms(grove, query, labels) {
+  const whole = testsFor(grove, query, labels);
+  const parts = whole
+    ? [whole]
+    : query
+        .trim()
+        .split(/\s+/)
+        .map((word) => testsFor(grove, word, labels));
+  return parts.includes(null) ? [] : scanPalms(grove, Object.assign({}, ...parts));
+}

@@ -1,0 +1,19 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { dateOf, dayOf } from './days.js';
+
+// A period is `{ from, to }`, two days that it includes. A month is YYYY-MM.
+
+export const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
+
+export const yearOf = (day) => Number(day.slice(0, 4));
+
+export const monthOf = (day) => day.slice(0, 7);
+
+export const wholeYear = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+export const wholeMonth = (month) => ({
+  from: `${month}-01`,
+  to: dayOf(endOfMonth(dateOf(`${month}-01`))),
+});
+
+export const isInPeriod = (day, { from, to }) => from <= day && day <= to;

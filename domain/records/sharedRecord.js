@@ -1,0 +1,64 @@
+import { number } from 'yup';
+import { memoize } from '../memoize.js';
+import { parsePalmId } from '../palms/ids.js';
+import {
+  countPalmSet,
+  isPalmSet,
+  palmSetHas,
+  subtractPalmSets,
+  unitePalmSets,
+} from '../palms/palmSet.js';
+import { idSchema, satisfying } from '../schemas.js';
+import { plainOperations, tombstoneOf } from './plainRecord.js';
+
+// A shared record keeps the `palms` that it was recorded on, unchanged, and a `detached` set that only
+// grows. So removals made on different phones all hold, in whatever order they arrive.
+
+const palmSetSchema = satisfying(isPalmSet).required();
+
+/** The palms that still have the record. */
+export const palmsOf = memoize(({ palms, detached = {} }) => subtractPalmSets(palms, detached));
+
+export const countPalmsOf = (record) => countPalmSet(palmsOf(record));
+
+export function recordsOnPalm(records, palmId) {
+  const palm = parsePalmId(palmId);
+  return records.filter(
+    ({ palms, detached }) => palmSetHas(palms, palm) && !(detached && palmSetHas(detached, palm)),
+  );
+}
+
+export function newestFirst(records) {
+  const byDay = (a, b) => (a.date === b.date ? b.loggedAt - a.loggedAt : a.date < b.date ? 1 : -1);
+  return [...records].sort(byDay);
+}
+
+function detach(record, { palms }) {
+  const held = subtractPalmSets(palms, subtractPalmSets(palms, record.palms));
+  const rest = { ...record, detached: unitePalmSets(record.detached ?? {}, held) };
+  return countPalmsOf(rest) > 0 ? rest : tombstoneOf(record);
+}
+
+export const isOwnRecord = ({ op }, record, uid) => op === 'create' || record?.byUserId === uid;
+
+/** An entity whose records are logged on a set of palms, and are their author's or the owner's to change. */
+export function sharedEntity({ editable, fixed }) {
+  const plain = plainOperations({
+    editable,
+    fixed: { ...fixed, palms: palmSetSchema, loggedAt: number().integer().required() },
+  });
+  const createSigned = (absent, change, context) => ({
+    ...plain.create.apply(absent, change, context),
+    byName: context.author.name ?? null,
+  });
+  return {
+    operations: {
+      ...plain,
+      create: { ...plain.create, apply: createSigned },
+      detach: { shape: { id: idSchema, palms: palmSetSchema }, apply: detach },
+    },
+    supervisorMay: isOwnRecord,
+    nestedFields: ['palms', 'detached'],
+    pageSize: 300,
+  };
+}

@@ -1,0 +1,39 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { RADIUS, SPACE } from '../constants/theme.js';
+import Choice from './Choice';
+
+/** A sideways row of filters, `{ value, label, icon? }`, of which one is chosen. */
+export default function Chips({ label, options, value, onChange }) {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.toTheEdges}
+      contentContainerStyle={styles.row}
+    >
+      {options.map(({ value: own, ...option }) => (
+        <Choice
+          key={String(own)}
+          chosen={own === value}
+          onPress={() => onChange(own)}
+          style={styles.chip}
+          {...option}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toTheEdges: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
+  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  chip: {
+    flexDirection: 'row',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.round,
+  },
+});

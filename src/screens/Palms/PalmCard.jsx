@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Disc from '../../components/Disc';
+import Row from '../../components/Row';
+import { useWords } from '../../hooks/useWords.js';
+import HealthPill from './HealthPill';
+import { usePalmWords } from './usePalmWords.js';
+
+export default function PalmCard({ farmId, palm }) {
+  const { t } = useWords();
+  const { varietyLabel, ageLabel } = usePalmWords();
+  const navigation = useNavigation();
+  const open = (route) => navigation.navigate(route, { farmId, palmId: palm.id });
+  return (
+    <Card>
+      <Row>
+        <Disc icon="palm" size={60} />
+        <View style={styles.fill}>
+          <AppText variant="title">{varietyLabel(palm.variety)}</AppText>
+          <AppText variant="detail">{ageLabel(palm) ?? t('palms.noAge')}</AppText>
+        </View>
+        <HealthPill health={palm.health} />
+      </Row>
+      <Banner tone="brand" icon="document-text" message={palm.notes} />
+      {palm.removed ? (
+        <Banner tone="warning" message={t('palms.removed')} />
+      ) : (
+        <Row align="stretch">
+          <Button
+            kind="outline"
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => open('PalmEditor')}
+            style={styles.fill}
+          />
+          <Button
+            kind="outline"
+            icon="location-outline"
+            label={t('palms.onMap')}
+            onPress={() => open('FarmMap')}
+            style={styles.fill}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { findPalm } from '../../../domain/palms/grove.js';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import { useGrove } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+import SyncBadge from '../Sync/SyncBadge';
+import PalmWork from '../Work/PalmWork';
+import PalmCard from './PalmCard';
+import PalmStepper from './PalmStepper';
+import { usePalmWords } from './usePalmWords.js';
+
+export default function PalmDetailScreen({ navigation, route }) {
+  const { t } = useWords();
+  const { palmTitle } = usePalmWords();
+  const { farmId, palmId } = route.params;
+  const grove = useGrove(farmId);
+  const palm = findPalm(grove, palmId);
+
+  const logWork = () => navigation.navigate('WorkEditor', { farmId, palmId });
+  const footer = (
+    <PalmStepper grove={grove} palmId={palmId}>
+      <Button label={t('work.log')} disabled={palm.removed} onPress={logWork} style={styles.main} />
+    </PalmStepper>
+  );
+  return (
+    <Screen title={palmTitle(palm)} actions={<SyncBadge />} footer={footer}>
+      <PalmCard farmId={farmId} palm={palm} />
+      <PalmWork farmId={farmId} palm={palm} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { varietiesOf } from '../../../domain/palms/grove.js';
+import { byNumbers, selectPalms } from '../../../domain/palms/selection.js';
+import Banner from '../../components/Banner';
+import PickerField from '../../components/PickerField';
+import SegmentsField from '../../components/SegmentsField';
+import TextField from '../../components/TextField';
+import { useGrove } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+import { usePalmWords } from './usePalmWords.js';
+
+const WAYS = ['numbers', 'variety', 'all'];
+
+/** Chooses palms, with a live count. Its value is a selection, for `selectPalms`. */
+export default function PalmSelector({ farmId, value, onChange, error }) {
+  const { t, format } = useWords();
+  const { varietyLabel } = usePalmWords();
+  const grove = useGrove(farmId);
+  const { count, missing, dead } = selectPalms(grove, value);
+  const varieties = varietiesOf(grove).map((row) => row.variety);
+
+  // What was typed for one way stays while another is tried.
+  const change = (part) =>
+    onChange({ ...byNumbers(), variety: varieties[0] ?? null, ...value, ...part });
+  return (
+    <>
+      <SegmentsField
+        label={t('selector.title')}
+        options={WAYS.map((by) => ({ value: by, label: t(`selector.by.${by}`) }))}
+        value={value.by}
+        error={value.by === 'numbers' ? undefined : error}
+        onChange={(by) => change({ by })}
+      />
+      {value.by === 'numbers' && (
+        <TextField
+          ltr
+          label={t('selector.numbers')}
+          placeholder="1-20, 35, 40-45"
+          keyboardType="numbers-and-punctuation"
+          value={value.text}
+          error={error}
+          onChange={(text) => change({ text, palms: undefined })}
+        />
+      )}
+      {value.by === 'variety' && (
+        <PickerField
+          label={t('selector.variety')}
+          options={varieties.map((variety) => ({
+            value: variety ?? '',
+            label: varietyLabel(variety),
+          }))}
+          value={value.variety ?? ''}
+          onChange={(variety) => change({ variety: variety || null })}
+        />
+      )}
+      <Banner tone="brand" icon="palm" message={count > 0 && t('selector.chosen', { count })} />
+      <Banner
+        tone="warning"
+        message={missing.length > 0 && t('selector.missing', { numbers: format.ranges(missing) })}
+      />
+      <Banner tone="info" message={dead > 0 && t('selector.deadLeftOut', { count: dead })} />
+    </>
+  );
+}

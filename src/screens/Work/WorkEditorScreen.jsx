@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { object } from 'yup';
+import { correctWork, logWork } from '../../../domain/changes/workChanges.js';
+import { palmSetOf } from '../../../domain/palms/palmSet.js';
+import { selectionOf, selectionSchema, selectPalms } from '../../../domain/palms/selection.js';
+import { palmsOf } from '../../../domain/records/sharedRecord.js';
+import { workInputs } from '../../../domain/records/workEntries.js';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import FormScreen from '../../components/FormScreen';
+import { useForm } from '../../hooks/useForm.js';
+import { useNewEntry } from '../../hooks/useNewEntry.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useUndoable } from '../../hooks/useUndoable.js';
+import { useFarmRecord, useGrove } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+import PalmSelector from '../Palms/PalmSelector';
+import WorkFields from './WorkFields';
+
+/** Logs work, starting from the palm `palmId` if there is one, or corrects the entry `entryId`. */
+export default function WorkEditorScreen({ route }) {
+  const { t } = useWords();
+  const { writeHeld, writeReversible } = useUndoable();
+  const newEntry = useNewEntry();
+  const today = useToday();
+  const { farmId, palmId, entryId } = route.params;
+  const grove = useGrove(farmId);
+  // The entry as it was opened: a correction is measured against what the user saw.
+  const [entry] = useState(useFarmRecord(farmId, 'workEntries', entryId));
+
+  const form = useForm({
+    schema: object({ selection: selectionSchema(grove), ...workInputs(today) }),
+    initialValues: () => ({
+      selection: selectionOf(grove, entry ? palmsOf(entry) : palmSetOf(palmId ? [palmId] : [])),
+      type: entry?.type ?? '',
+      date: entry?.date ?? today,
+      note: entry?.note ?? '',
+    }),
+    onSave({ selection, ...inputs }, { selection: _, ...fields }) {
+      const { palms, count } = selectPalms(grove, selection);
+      return entry
+        ? writeHeld(
+            correctWork(farmId, entry, { ...fields, palms }, newEntry()),
+            t('work.corrected'),
+          )
+        : writeReversible(
+            logWork(farmId, { ...newEntry(), ...inputs, palms }),
+            t('work.logged', { count }),
+          );
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={t(entry ? 'work.correct' : 'work.log')}>
+      <Card>
+        <WorkFields farmId={farmId} form={form} />
+      </Card>
+      <Card>
+        <PalmSelector farmId={farmId} {...form.field('selection')} />
+        {entry && <AppText variant="caption">{t('work.correctHint')}</AppText>}
+      </Card>
+    </FormScreen>
+  );
+}
