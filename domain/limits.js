@@ -10,7 +10,7 @@ export const MAX_AMOUNT = 1e11;
 export const MAX_NOTE_LENGTH = 500;
 
 /** A batch is small enough for a weak signal and one transaction. A lone change may be larger. */
-export const BATCH = { changes: 20, characters: 80000 };
+export const BATCH = { changes: 50, characters: 80000 };
 export const MAX_CHANGE_CHARACTERS = 250000;
 
 /** One write is one stored value, and Android cannot read a value of more than about 2 MB. */

@@ -39,27 +39,31 @@ export const numberColumn = {
   unpack: (packed, size) => offsets.unpack(packed, size).map((offset, slot) => offset + slot),
 };
 
-/** Each position as the step from the one before, in whole nanodegrees (0.1 mm). */
+function differences(values) {
+  return values.map((value, index) => value - (index < 2 ? 0 : values[index - 2]));
+}
+
+function runningSums(values) {
+  for (let index = 2; index < values.length; index += 1) values[index] += values[index - 2];
+  return values;
+}
+
+/**
+ * Latitudes and longitudes in turn, in whole nanodegrees (0.1 mm). Along a row each step is nearly the
+ * same as the last, so only the change in step is kept, which is mostly one digit.
+ */
 export const positionColumn = {
   pack(positions) {
-    const steps = [];
-    let [previousLat, previousLng] = [0, 0];
-    for (const position of positions) {
-      const lat = Math.round(position.lat * NANODEGREES);
-      const lng = Math.round(position.lng * NANODEGREES);
-      steps.push(lat - previousLat, lng - previousLng);
-      previousLat = lat;
-      previousLng = lng;
-    }
-    return JSON.stringify(steps);
+    const values = [];
+    for (const { lat, lng } of positions)
+      values.push(Math.round(lat * NANODEGREES), Math.round(lng * NANODEGREES));
+    return JSON.stringify(differences(differences(values)));
   },
   unpack(packed, size) {
-    const steps = JSON.parse(packed);
-    let [lat, lng] = [0, 0];
-    return Array.from({ length: size }, (_, slot) => {
-      lat += steps[2 * slot];
-      lng += steps[2 * slot + 1];
-      return { lat: lat / NANODEGREES, lng: lng / NANODEGREES };
-    });
+    const values = runningSums(runningSums(JSON.parse(packed)));
+    return Array.from({ length: size }, (_, slot) => ({
+      lat: values[2 * slot] / NANODEGREES,
+      lng: values[2 * slot + 1] / NANODEGREES,
+    }));
   },
 };

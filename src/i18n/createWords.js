@@ -1,16 +1,11 @@
 // Hermes has no Intl.PluralRules, and without it i18next picks wrong Arabic plurals.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import ar from './ar/index.js';
-import en from './en/index.js';
 import { createFormat } from './format.js';
 import { LANGUAGES } from './languages.js';
-import ur from './ur/index.js';
-
-const TRANSLATIONS = { en, ar, ur };
 
 /** All that a screen needs to speak one language. Numbers given to `t` are grouped in thousands. */
-export function createWords(language) {
+export function createWords(language, translation, options) {
   const format = createFormat(language);
   const i18n = createInstance();
   i18n.use({
@@ -20,9 +15,10 @@ export function createWords(language) {
   });
   i18n.init({
     lng: language,
-    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    resources: { [language]: { translation } },
     interpolation: { escapeValue: false, alwaysFormat: true },
     initAsync: false,
+    ...options,
   });
 
   const t = i18n.getFixedT(language);

@@ -9,8 +9,13 @@ import ToastHost from '../components/ToastHost';
 import { FONT_FILES } from '../constants/fonts.js';
 import { COLOR, PHONE_WIDTH } from '../constants/theme.js';
 import { WordsContext } from '../hooks/useWords.js';
+import ar from '../i18n/ar/index.js';
 import { createWords } from '../i18n/createWords.js';
+import en from '../i18n/en/index.js';
 import { loadLanguage, useLanguage } from '../i18n/languageChoice.js';
+import ur from '../i18n/ur/index.js';
+
+const TRANSLATIONS = { en, ar, ur };
 
 function describePage({ t, language, direction }) {
   Object.assign(document.documentElement, { lang: language, dir: direction });
@@ -21,7 +26,10 @@ function describePage({ t, language, direction }) {
 export default function AppFrame({ children }) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const language = useLanguage();
-  const words = useMemo(() => language && createWords(language), [language]);
+  const words = useMemo(
+    () => language && createWords(language, TRANSLATIONS[language]),
+    [language],
+  );
 
   useEffect(() => {
     loadLanguage();

@@ -18,10 +18,10 @@ async function sharedFarm(palms) {
 }
 
 test('a farm of several batches and pages arrives whole on a second phone', async () => {
-  const { a, b, farmId } = await sharedFarm(6000);
+  const { a, b, farmId } = await sharedFarm(15000);
 
-  assert.deepEqual(b.farm(farmId).boundary, plot(6000).boundary);
-  assert.equal(b.palms(farmId).length, 6000);
+  assert.deepEqual(b.farm(farmId).boundary, plot(15000).boundary);
+  assert.equal(b.palms(farmId).length, 15000);
   assert.deepEqual(b.palms(farmId), a.palms(farmId));
   assert.deepEqual(a.outbox(), []);
 });

@@ -26,7 +26,7 @@ test('20,000 palms load from storage that cannot read a value over 1 MB', async 
 });
 
 test('on a full phone a save is refused whole, and older data is intact', async () => {
-  const phone = await phoneWith({ capacity: 100_000 });
+  const phone = await phoneWith({ capacity: 50_000 });
   const farmId = await phone.addFarm(100);
   await assert.rejects(phone.addFarm(20000), { code: 'storageFull' });
   await phone.write(updateFarm(farmId, { name: 'Still saves' }));
