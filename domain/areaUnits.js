@@ -11,3 +11,7 @@ export function localArea(areaM2, region) {
   const { unit, m2 } = UNIT_OF_REGION[region] ?? HECTARE;
   return { unit, value: areaM2 / m2 };
 }
+
+/** An area in the region's own unit, and then in hectares if that is another. */
+export const inBothUnits = (areaM2, region) =>
+  (region in UNIT_OF_REGION ? [region, null] : [null]).map((place) => localArea(areaM2, place));

@@ -1,20 +1,39 @@
-import { frameAlongLongestEdge } from './geometry/frame.js';
-import { planeAround, ringInMetres } from './geometry/localPlane.js';
-import { numberPalms } from './geometry/numbering.js';
-import { checkOutline, edgesInMetres } from './geometry/outline.js';
-import { createScanner } from './geometry/scanline.js';
-import { MAX_PALMS, SPACING_M } from './limits.js';
+import { countPoints, numberPalms } from './geometry/layout.js';
+import { survey } from './geometry/survey.js';
+import { SPACING_M } from './limits.js';
 import { Refusal } from './refusal.js';
 
 const isSpacing = (metres) =>
   Number.isFinite(metres) && metres >= SPACING_M.min && metres <= SPACING_M.max;
 
 // Every tenth of a metre is tried, because a wider spacing can hold more palms than a closer one.
-function smallestSpacingAbove(spacingM, fits) {
+function smallestSpacingAbove(spacingM, layoutAt) {
   for (let tenths = Math.floor(spacingM * 10) + 1; tenths <= SPACING_M.max * 10; tenths++) {
-    if (fits(tenths / 10)) return tenths / 10;
+    if (layoutAt(tenths / 10)?.runs.length > 0) return tenths / 10;
   }
   return null;
+}
+
+/** The layout behind `generateGrid`. It refuses the same things, except that it may be empty. */
+export function layOutGrid(polygon, spacingM, options) {
+  const layoutAt = survey(polygon, options);
+  if (!isSpacing(spacingM)) throw new Refusal('bad-spacing');
+  const layout = layoutAt(spacingM);
+  if (layout) return layout;
+  throw new Refusal('too-many-palms', {
+    smallestSpacingM: smallestSpacingAbove(spacingM, layoutAt),
+  });
+}
+
+/** How many palms `generateGrid` would give, without making them: 0 where it would refuse. */
+export function countGrid(polygon, spacingM, options) {
+  try {
+    const layout = isSpacing(spacingM) && survey(polygon, options)(spacingM);
+    return layout ? countPoints(layout) : 0;
+  } catch (error) {
+    if (error instanceof Refusal) return 0;
+    throw error;
+  }
 }
 
 /**
@@ -22,27 +41,14 @@ function smallestSpacingAbove(spacingM, fits) {
  * Throws a Refusal, whose `code` says why, rather than return an empty or shortened grid.
  *
  * @param options.saved palms already on the farm: the grid keeps half a spacing clear of them
+ * @param options.within a Polygon that confines the grid, whose longest edge the rows then follow
+ * @param options.without Polygons that the grid stays out of
+ * @param options.fit `{ anchor, angle }`: a grid point, and the rows' radians anticlockwise from east
  * @param options.firstNumber the number of the first new palm
  * @param options.startCorner where numbering starts; it moves no palm
  */
 export function generateGrid(polygon, spacingM, options = {}) {
-  const { saved = [], firstNumber = 1, startCorner = 'northWest' } = options;
-  const outline = checkOutline(polygon);
-  if (!isSpacing(spacingM)) throw new Refusal('bad-spacing');
-
-  const plane = planeAround(outline);
-  const frame = frameAlongLongestEdge(ringInMetres(outline.coordinates[0], plane));
-  const scan = createScanner(
-    edgesInMetres(outline, plane).map((edge) => edge.map(frame.fromPlane)),
-    saved.map(({ lat, lng }) => frame.fromPlane(plane.toMetres(lng, lat))),
-  );
-  const runsAt = (metres) => scan(metres, MAX_PALMS - saved.length);
-
-  const runs = runsAt(spacingM);
-  if (!runs) {
-    const smallestSpacingM = smallestSpacingAbove(spacingM, (metres) => runsAt(metres)?.length > 0);
-    throw new Refusal('too-many-palms', { smallestSpacingM });
-  }
-  if (runs.length === 0) throw new Refusal('no-palms');
-  return numberPalms(runs, { plane, frame, spacingM, firstNumber, startCorner });
+  const layout = layOutGrid(polygon, spacingM, options);
+  if (layout.runs.length === 0) throw new Refusal('no-palms');
+  return numberPalms(layout, options);
 }

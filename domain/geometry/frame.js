@@ -22,7 +22,9 @@ function longestEdge(ring) {
 }
 
 /** A grid's own axes on the local plane: `u` runs along its rows and `v` across them. */
-function frameOf(origin, along, across) {
+export function frameOf({ origin, along }) {
+  const [x, y] = along;
+  const across = northWestness([y, -x]) < 0 ? [y, -x] : [-y, x];
   return {
     fromPlane: (point) => [dot(minus(point, origin), along), dot(minus(point, origin), across)],
     toPlane: (u, v) => [
@@ -38,11 +40,16 @@ function frameOf(origin, along, across) {
 }
 
 /**
- * The frame that starts at the north-western end of a ring's longest edge, with both axes leading
- * away from the north-west. The compass decides everything, so the order of the corners does not.
+ * The axes that start at the north-western end of a ring's longest edge, and lead away from the
+ * north-west. The compass decides everything, so the order of the corners does not.
  */
-export function frameAlongLongestEdge(ring) {
+export function axesAlongLongestEdge(ring) {
   const [start, end] = longestEdge(ring).sort((a, b) => northWestness(b) - northWestness(a));
-  const [x, y] = minus(end, start).map((part) => part / distance(start, end));
-  return frameOf(start, [x, y], northWestness([y, -x]) < 0 ? [y, -x] : [-y, x]);
+  return { origin: start, along: minus(end, start).map((part) => part / distance(start, end)) };
+}
+
+/** The axes that put a grid point on `point`, with rows `angle` radians anticlockwise from east. */
+export function axesThrough(point, angle, spacingM) {
+  const along = [Math.cos(angle), Math.sin(angle)];
+  return { origin: frameOf({ origin: point, along }).toPlane(-spacingM / 2, -spacingM / 2), along };
 }

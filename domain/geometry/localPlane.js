@@ -49,10 +49,12 @@ class LocalPlane {
   }
 }
 
+export const planeAt = ({ lat, lng }) => new LocalPlane({ lat, lng });
+
 /** The plane centred on a polygon, the same whatever its winding or first corner. */
 export function planeAround(polygon) {
   const [west, south, east, north] = bbox(polygon);
-  return new LocalPlane({ lat: (south + north) / 2, lng: (west + east) / 2 });
+  return planeAt({ lat: (south + north) / 2, lng: (west + east) / 2 });
 }
 
 export const ringInMetres = (ring, plane) => ring.map(([lng, lat]) => plane.toMetres(lng, lat));

@@ -26,6 +26,12 @@ function hasStrayHole([boundary, ...holes]) {
   );
 }
 
+/** Where the edges of open rings cross or touch, as [lng, lat]. */
+export const crossingsOf = (rings) =>
+  kinks(toPolygon(rings.filter((corners) => corners.length >= 3))).features.map(
+    ({ geometry }) => geometry.coordinates,
+  );
+
 const isOnEarth = ([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) < 90;
 const isRing = (corners) => corners.length >= 3 && corners.every(isOnEarth);
 
@@ -38,7 +44,7 @@ export function checkOutline(polygon) {
   const outline = toPolygon(rings);
   if (isFlat(outline)) throw new Refusal('no-area');
 
-  const crossings = kinks(outline).features.map(({ geometry }) => geometry.coordinates);
+  const crossings = crossingsOf(rings);
   if (crossings.length > 0) throw new Refusal('edges-cross', { crossings });
   if (hasStrayHole(rings)) throw new Refusal('stray-hole');
   return outline;

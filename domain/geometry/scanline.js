@@ -22,11 +22,12 @@ function sweep(sorted, reach) {
 /**
  * Prepares to find the free grid points among an outline's edges and the palms already standing,
  * both in a grid's frame. It works a row at a time, so counting costs nothing for each palm.
+ * `spansBarredAt(v)` gives any other parts of a row that must stay empty.
  *
  * The function returned gives the runs `{ row, first, last }` of free columns at a spacing, or
  * null as soon as they hold more than `limit` points.
  */
-export function createScanner(edges, standing) {
+export function createScanner(edges, standing, spansBarredAt) {
   const edgeList = edges
     .map((shape) => ({
       shape,
@@ -51,6 +52,7 @@ export function createScanner(edges, standing) {
       const near = edgesNear(v);
       const gaps = gapsBetween([
         ...spansOutside(near, v),
+        ...spansBarredAt(v),
         ...near.map((edge) => spanBesideEdge(edge, v, EDGE_CLEARANCE_M)),
         ...near.map(([corner]) => spanNearPoint(corner, v, EDGE_CLEARANCE_M)),
         ...palmsNear(v).map((palm) => spanNearPoint(palm, v, spacingM / 2)),

@@ -58,7 +58,7 @@ test('the map page of a phone export draws palms and reports a drag', async (con
   await page.goto((await findSamplePage(path.join(folder, 'www.bundle'))).href);
   await eventually(events).toContainEqual(['ready', null]);
 
-  const drawing = { packed: packPalms(palms), spacingM: 8, firstNewIndex: 0 };
+  const drawing = { packed: packPalms(palms), spacingM: 8 };
   await page.evaluate((detail) => window._domRefProxy.run('showPalms', detail), drawing);
   await eventually(() => colourAt(page, centre)).toBe(MAP_COLOR.palm);
 

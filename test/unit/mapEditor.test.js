@@ -1,146 +1,214 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import * as fc from 'fast-check';
-
-import { createFarm } from '../../domain/changes/farmChanges.js';
-import { removePalms } from '../../domain/changes/palmChanges.js';
-import { isValidChange } from '../../domain/changes/rules.js';
-import { toRings } from '../../domain/geometry/rings.js';
+import { editPalms } from '../../domain/changes/palmChanges.js';
 import { MAX_CORNERS } from '../../domain/limits.js';
-import { listPalms } from '../../domain/palms/grove.js';
-import * as places from '../../domain/places.js';
-import { changedMoves, packPalms, unpackPalms } from '../../src/map/palmMessages.js';
-import { fromDraft, toDraft } from '../../src/screens/Map/editor/draft.js';
-import {
-  layGrid,
-  onGrove,
-  planOf,
-  withGrid,
-  withPalmAt,
-  withRings,
-} from '../../src/screens/Map/editor/plan.js';
-import { planChanges } from '../../src/screens/Map/editor/planChanges.js';
-import { reduceEditor, startEditor } from '../../src/screens/Map/editor/reducer.js';
-import { selectFarm, selectGrove } from '../../src/store/selectors.js';
-import { withChanges } from '../../src/store/view.js';
-import { box, metresBetween, polygonOf, positionAt } from '../support/land.js';
+import { findPalm } from '../../domain/palms/grove.js';
+import { rangesOf } from '../../domain/ranges.js';
+import { commandsBetween } from '../../src/map/commands.js';
+import { toDraft } from '../../src/screens/Map/editor/draft.js';
+import { countGenerated } from '../../src/screens/Map/editor/grids.js';
+import { hasHandwork } from '../../src/screens/Map/editor/handwork.js';
+import { rowOf } from '../../src/screens/Map/editor/rowOf.js';
+import { bearingBetween, box, metresBetween, positionAt } from '../support/land.js';
+import { blankSite, FARM_ID, generated, openEditor, written } from '../support/mapEditor.js';
 
-const [FARM_ID, FIRST, SECOND] = ['f', 'a', 'b'].map((letter) => letter.repeat(16));
+// On 80 × 48 m, palm 1 stands at [4, 44] and each row has ten.
+
 const DROP = { lat: 25.38312, lng: 49.58612 };
 
-function written({ feeds: before }, changes) {
-  assert.ok(changes.every(isValidChange));
-  const feeds = withChanges(before, changes, { uid: 'owner', role: 'owner' });
-  return { feeds, farm: selectFarm({ feeds }, FARM_ID), grove: selectGrove({ feeds }, FARM_ID) };
-}
-
-const newPhone = (fields) => written({ feeds: {} }, createFarm(FARM_ID, { name: 'A', ...fields }));
-const saved = (phone, plan, plantingId = FIRST) =>
-  written(phone, planChanges(plan, { farm: phone.farm, plantingId, places }));
-
-function planned({ farm, grove }, widthM, heightM) {
-  const plan = withRings(planOf(farm), toRings(polygonOf([box(widthM, heightM)])));
-  return withGrid(plan, layGrid(plan, grove, 8));
-}
-
-const editorOf = (plan) => startEditor({ plan, spacingText: '8' });
-const throughDisk = (plan) => JSON.parse(JSON.stringify(toDraft(plan, '8')));
+const numbersOf = (palms) => rangesOf(palms.map((palm) => palm.number));
+const assertAt = (palm, place) =>
+  assert.ok(metresBetween(palm, positionAt(place)) < 0.01, `palm ${palm.number}`);
+const draftOf = (editor) => JSON.parse(JSON.stringify(toDraft(editor.plan(), '8')));
+const rowThrough = (editor, number) => numbersOf(rowOf(editor.shown(), editor.palm(number).index));
+const fit = (editor, place, degrees = 0) =>
+  editor.act('fitGrid', {
+    id: 'grid0',
+    fit: { anchor: positionAt(place), angle: (degrees * Math.PI) / 180 },
+  });
 
 test('a dropped palm is saved at exactly its coordinates, and no other moves', () => {
-  const phone = newPhone();
-  const plan = planned(phone, 80, 48);
-  const unmoved = listPalms(saved(phone, plan).grove);
-  const palms = listPalms(saved(phone, withPalmAt(plan, { number: 5 }, DROP)).grove);
-  assert.deepEqual(palms, unmoved.with(4, { ...unmoved[4], ...DROP }));
+  const editor = generated(80, 48);
+  const positionsOf = ({ palms }) => palms.map(({ lat, lng }) => ({ lat, lng }));
+  const expected = positionsOf(editor.save()).with(4, DROP);
+  editor.act('movePalm', { id: editor.idOf(5), position: DROP });
+  assert.deepEqual(new Set(positionsOf(editor.save())), new Set(expected));
 });
 
 test('Save suggests a currency and region only where the farm has none', () => {
-  const phone = newPhone({ currency: 'USD' });
-  const { farm } = saved(phone, planned(phone, 80, 48));
+  const { farm } = generated(80, 48, blankSite({ currency: 'USD' })).save();
   assert.deepEqual([farm.currency, farm.region], ['USD', 'SA']);
 });
 
+test('moved and added palms take their place in their row, and numbers have no gaps', () => {
+  const { palms } = generated(80, 48).remove(60, 2).move(1, [24, 45]).add([8, 35]).save();
+  assert.deepEqual(numbersOf(palms), [[1, 59]]);
+  [
+    [20, 44],
+    [24, 45],
+    [28, 44],
+  ].forEach((place, at) => assertAt(palms[at], place));
+  [
+    [4, 36],
+    [8, 35],
+    [12, 36],
+  ].forEach((place, at) => assertAt(palms[9 + at], place));
+});
+
+test('another starting corner renumbers, and keeps every palm and edit where it was', () => {
+  const editor = generated(80, 48).remove(60).move(1, [2, 45]);
+  const { palms } = editor.act('startNumbersAt', { id: 'grid0', startCorner: 'southEast' }).save();
+  assert.equal(palms.length, 59);
+  assertAt(palms[0], [68, 4]);
+  assertAt(palms[58], [2, 45]);
+});
+
+test('sliding lets palms enter and leave, and turning keeps the pivot and the spacing', () => {
+  const editor = generated(100, 60);
+  assert.equal(editor.palms().length, 84);
+  assert.equal(fit(editor, [2, 2]).palms().length, 104);
+
+  const palms = fit(editor, [50, 30], 20).palms();
+  const pivot = palms.findIndex((palm) => metresBetween(palm, positionAt([50, 30])) < 0.001);
+  assert.ok(Math.abs(metresBetween(palms[pivot], palms[pivot + 1]) - 8) < 0.001);
+  assert.ok(Math.abs(bearingBetween(palms[pivot], palms[pivot + 1]) - 70) < 0.01);
+});
+
+test('handwork stays on the ground when the grid slides, and goes with a new Generate', () => {
+  const editor = fit(generated(80, 48).remove(3).move(1, [2, 45]), [45, 20]);
+  assert.equal(editor.palms().length, 59);
+  [
+    [2, 45],
+    [13, 44],
+    [29, 44],
+  ].forEach((place, at) => assertAt(editor.palm(at + 1), place));
+  assert.ok(hasHandwork(editor.plan(), 'grid0'));
+
+  assert.equal(countGenerated(editor.plan(), new Map(), 'grid0', 8), 60);
+  assertAt(editor.generate(8, 'grid0').palm(3), [21, 44]);
+  assert.ok(!hasHandwork(editor.plan(), 'grid0'));
+});
+
+test('an unsaved grid follows the outline, and cannot be saved while edges cross', () => {
+  const editor = generated(80, 80).move(10, [77, 77]).moveCorner(1, [-20, 40]);
+  assert.throws(editor.save, { code: 'edges-cross' });
+  assert.equal(editor.act('chooseStep', { step: 'palms' }).state.refusal.code, 'edges-cross');
+  assert.equal(editor.moveCorner(1, [40, 0]).moveCorner(2, [40, 80]).save().palms.length, 50);
+});
+
+test('a hole takes out its palms and refuses others, and must lie inside', () => {
+  const editor = generated(80, 48)
+    .sketch('hole', box(16, 16, [16, 16]))
+    .act('cutHole');
+  assert.equal(editor.move(1, [24, 24]).state.refusal.code, 'dropped-outside');
+  assert.equal(editor.add([24, 24]).state.refusal.code, 'added-outside');
+  editor.sketch('hole', box(5, 5, [90, 0])).act('cutHole');
+  assert.equal(editor.state.refusal.code, 'stray-hole');
+  assert.equal(editor.save().palms.length, 56);
+});
+
+test('a block takes its land from the unsaved grid, and its numbers continue', () => {
+  const { palms, farm } = generated(80, 48)
+    .sketch('block', box(24, 48, [56, 0]))
+    .generate(6)
+    .save();
+  assert.deepEqual([numbersOf(palms), farm.spacingM], [[[1, 42 + 32]], 8]);
+  assertAt(palms[41], [52, 4]);
+  assertAt(palms[42], [59, 45]);
+});
+
 test('moving a saved palm writes that palm and nothing else', () => {
-  const { farm, grove } = saved(newPhone(), planned(newPhone(), 80, 48));
-  const plan = withPalmAt(planOf(farm), listPalms(grove)[4], DROP);
-  const changes = planChanges(plan, { farm, plantingId: SECOND, places });
+  const editor = openEditor(generated(80, 48).save());
+  editor.act('movePalm', { id: editor.idOf(5), position: DROP });
   assert.deepEqual(
-    changes.map(({ edits }) => edits),
+    editor.changes().map(({ edits }) => edits),
     [[{ field: 'position', slots: [[4, 4]], value: DROP }]],
   );
 });
 
-test('the number of a removed palm is not given again', () => {
-  const full = saved(newPhone(), planned(newPhone(), 80, 48));
-  const phone = written(full, removePalms(FARM_ID, { [FIRST]: [[59, 59]] }));
-  assert.deepEqual(
-    planned(phone, 80, 48).grid.palms.map((palm) => palm.number),
-    [61],
-  );
+test('a removed palm keeps its record, and its number is not given again', () => {
+  const full = generated(80, 48).save();
+  const { palms, grove } = openEditor(full).remove(60).generate(8).save();
+  assert.deepEqual(numbersOf(palms), [
+    [1, 59],
+    [61, 61],
+  ]);
+  assert.deepEqual(findPalm(grove, full.palms[59].id), { ...full.palms[59], removed: true });
 });
 
-test('moving a corner drops the grid, and Undo brings it back with its moves', () => {
-  const plan = withPalmAt(planned(newPhone(), 80, 80), { number: 5 }, DROP);
-  const move = { type: 'moveCorner', corner: { ring: 0, index: 1 }, position: positionAt([40, 0]) };
-  const moved = reduceEditor(editorOf(plan), move);
-  assert.equal(moved.history.present.grid, null);
-  assert.equal(reduceEditor(moved, { type: 'undo' }).history.present, plan);
+test('saved palms that a new outline leaves out are listed and kept', () => {
+  const site = generated(80, 48).save();
+  const editor = openEditor(site).act('deleteRing', { ring: 0 }).trace(box(80, 32));
+  assert.deepEqual(numbersOf(editor.sight().outside), [[1, 20]]);
+  assert.deepEqual(editor.save().palms, site.palms);
+  assert.deepEqual(numbersOf(editor.move(20, [78, 30]).remove(1).sight().outside), [[2, 19]]);
 });
 
-test('a corner beyond the limit is refused', () => {
+test('a palm on top of another is flagged until one of them goes', () => {
+  const editor = openEditor(generated(80, 48).save()).move(1, [12.5, 44]).add([60, 4.5]);
+  assert.deepEqual(numbersOf(editor.sight().crowded), [
+    [1, 2],
+    [58, 58],
+    [61, 61],
+  ]);
+  assert.deepEqual(editor.move(2, [4, 44]).remove(58).sight().crowded, []);
+});
+
+test('a row is found across a pond, a changed number and a replanted gap, but not into another block', () => {
+  const first = generated(80, 48)
+    .sketch('hole', box(16, 16, [16, 16]))
+    .act('cutHole')
+    .sketch('block', box(24, 48, [56, 0]))
+    .generate(6);
+  assert.deepEqual(rowThrough(first, 16), [[15, 19]]);
+  assert.deepEqual(rowThrough(first, 40), [[39, 46]]);
+
+  const site = openEditor(first.save()).remove(3).add([20, 43]).save();
+  const renumbered = written(site, editPalms(FARM_ID, [{ id: site.palms[0].id, number: 500 }]));
+  assert.deepEqual(rowThrough(openEditor(renumbered), 500), [
+    [2, 2],
+    [4, 7],
+    [71, 71],
+    [500, 500],
+  ]);
+  assert.deepEqual(rowThrough(openEditor(site), 71), [
+    [1, 2],
+    [4, 7],
+    [71, 71],
+  ]);
+});
+
+test('a corner or a palm beyond the limit is refused', () => {
   const rings = [Array.from({ length: MAX_CORNERS }, (_, at) => [at / 1e5, 25])];
-  const editor = editorOf(withRings(planOf(newPhone().farm), rings));
-  const after = reduceEditor(editor, { type: 'addCorner', position: DROP });
-  assert.deepEqual([after.refusal.code, after.history], ['too-many-corners', editor.history]);
+  const traced = openEditor(blankSite(), { plan: { ...openEditor().plan(), rings } }).trace([
+    [0, 0],
+  ]);
+  assert.deepEqual([traced.state.refusal.code, traced.plan().rings], ['too-many-corners', rings]);
+  assert.equal(generated(1600, 800).add([8, 8]).state.refusal.code, 'farm-full');
 });
 
-test('any run of edits undoes to its start and redoes to its end', () => {
-  const start = editorOf(planned(newPhone(), 80, 48));
-  const edits = fc.record({
-    type: fc.constantFrom('addCorner', 'moveCorner', 'movePalm', 'layGrid'),
-    corner: fc.record({ ring: fc.constant(0), index: fc.nat(3) }),
-    palm: fc.record({ number: fc.integer({ min: 1, max: 60 }) }),
-    position: fc.tuple(fc.nat(80), fc.nat(48)).map((metres) => positionAt(metres)),
-    grid: fc.constant(start.history.present.grid),
+test('the draft of 20,000 palms is a few kB and restores them all', () => {
+  const editor = generated(1600, 800).move(5, [30, 30]).remove(9);
+  assert.ok(JSON.stringify(draftOf(editor)).length < 5000);
+  assert.deepEqual(openEditor(blankSite(), draftOf(editor)).palms(), editor.palms());
+});
+
+test('a draft gives way where palms have been saved since, and keeps the rest', () => {
+  const editor = generated(80, 48).move(1, [8, 10]);
+  assert.equal(openEditor(editor.save(), draftOf(editor)).shown().newCount, 0);
+  const { palms } = openEditor(generated(56, 48).save(), draftOf(editor)).save();
+  assert.deepEqual(numbersOf(palms), [[1, 60]]);
+  assertAt(palms[42], [60, 44]);
+});
+
+test('moving one of 20,000 palms sends the map under 1 kB, however much it renumbers', () => {
+  const editor = generated(1600, 800);
+  editor.act('removePalms', {
+    ids: Array.from({ length: 500 }, (_, at) => `grid0.${7 + at * 31}`),
   });
-  const repeat = (type, actions, state) =>
-    actions.map(() => ({ type })).reduce(reduceEditor, state);
-  const property = fc.property(fc.array(edits, { maxLength: 30 }), (actions) => {
-    const end = actions.reduce(reduceEditor, start);
-    const undone = repeat('undo', actions, end);
-    assert.deepEqual(undone.history.present, planned(newPhone(), 80, 48));
-    assert.deepEqual(repeat('redo', actions, undone).history, end.history);
-  });
-  fc.assert(property, { seed: 8 });
-});
-
-test('the draft of 20,000 palms is under 1 kB and restores them all', () => {
-  const phone = newPhone();
-  const plan = withPalmAt(planned(phone, 1600, 800), { number: 5 }, DROP);
-  assert.ok(JSON.stringify(toDraft(plan, '8')).length < 1000);
-  assert.deepEqual(fromDraft(throughDisk(plan), phone.farm, phone.grove).plan, plan);
-});
-
-test('a grid is dropped, and its outline kept, when another phone has planted first', () => {
-  const plan = planned(newPhone(), 80, 48);
-  for (const widthM of [56, 80]) {
-    const { farm, grove } = saved(newPhone(), planned(newPhone(), widthM, 48), SECOND);
-    assert.deepEqual(onGrove(plan, grove), withGrid(plan, null));
-    assert.deepEqual(fromDraft(throughDisk(plan), farm, grove).plan, withGrid(plan, null));
-  }
-});
-
-test('palms cross to the map once, packed, and then only as they move', () => {
-  const { palms } = planned(newPhone(), 1600, 800).grid;
-  const message = JSON.stringify(packPalms(palms));
-  const last = unpackPalms(JSON.parse(message)).at(-1);
-  assert.ok(message.length < 300_000);
-  assert.equal(last.number, 20000);
-  assert.ok(metresBetween(last, palms.at(-1)) < 0.001);
-
-  const earlier = { 3: positionAt([1, 1]) };
-  const { lat, lng } = palms[3];
-  assert.deepEqual(changedMoves(palms, earlier, { ...earlier, 7: DROP }), [{ index: 7, ...DROP }]);
-  assert.deepEqual(changedMoves(palms, earlier, {}), [{ index: 3, lat, lng }]);
+  const before = editor.drawing();
+  const commands = commandsBetween(before, editor.move(1, [1596, 4.5]).drawing());
+  assert.ok(commands.some(([name]) => name === 'changePalms'));
+  assert.ok(JSON.stringify(commands).length < 1000);
 });

@@ -5,7 +5,7 @@ import { createScene } from './scene.js';
 import { createTools } from './tools.js';
 
 // Leaves room for the hint above a farm, and for the buttons and credits below it.
-const FIT = { padding: { top: 72, bottom: 120, left: 28, right: 28 }, maxZoom: ZOOM.palm };
+const FIT = { padding: { top: 72, bottom: 124, left: 28, right: 28 }, maxZoom: ZOOM.palm };
 
 function openMap(engine, container, { view, label }) {
   const map = new engine.gl.Map({
@@ -50,10 +50,7 @@ export function createController({ engine, container, report, ...start }) {
     let tool = tools.view;
     watchGestures(map, { onTap: (at) => tool.onTap(at), grabAt: (at) => tool.grabAt(at) });
     commands = {
-      showOutline: scene.outline.show,
-      showPalms: scene.showPalms,
-      movePalms: scene.movePalms,
-      markPalm: scene.markPalm,
+      ...scene.commands,
       chooseTool: (name) => (tool = tools[name]),
       zoomBy: (steps) => map.zoomTo(map.getZoom() + steps, { duration: 200 }),
       lookAt: (view) =>

@@ -1,4 +1,4 @@
-import { MAP_COLOR } from '../../constants/mapTheme.js';
+import { MAP_COLOR, PALM_MARKS } from '../../constants/mapTheme.js';
 
 // Glyphs are drawn on the phone, so numbers need no network. Only the weight in this name counts.
 const FONT = ['Noto Sans Bold'];
@@ -7,10 +7,25 @@ const IS_CLUSTER = ['has', 'point_count'];
 
 export const CLUSTER_LAYER = 'clusters';
 
-export const palmsExcept = (indexes) => [
-  'all',
-  ['!', IS_CLUSTER],
-  ['!', ['in', ['get', 'index'], ['literal', indexes]]],
+const DISCS = Object.entries(PALM_MARKS).filter(([, { shape }]) => shape === 'disc');
+const IS_DISC = ['in', ['get', 'mark'], ['literal', DISCS.map(([name]) => name)]];
+const DISC_COLOR = [
+  'match',
+  ['get', 'mark'],
+  ...DISCS.flatMap(([name, { color }]) => [name, color]),
+  MAP_COLOR.palm,
+];
+const OPACITY = ['case', ['boolean', ['feature-state', 'isHidden'], false], 0, 1];
+
+// In these layers, `zoomAt(points)` is the zoom at which neighbouring palms are so many points apart.
+const growing = (zoomAt, least, most) => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  zoomAt(6),
+  least,
+  zoomAt(96),
+  most,
 ];
 
 export const clusterLayers = (source) => [
@@ -41,43 +56,66 @@ export const clusterLayers = (source) => [
   },
 ];
 
-/** `zoomAt(points)` is the zoom at which neighbouring palms are so many points apart. */
-export const palmLayers = (source, { zoomAt, firstNewIndex }) => [
+/** Most palms are discs, which cost far less to draw than symbols do. */
+export const palmLayers = (source, zoomAt) => [
   {
-    id: `${source}-dots`,
+    id: `${source}-discs`,
     type: 'circle',
     source,
-    filter: palmsExcept([]),
+    filter: ['all', ['!', IS_CLUSTER], IS_DISC],
     paint: {
-      'circle-radius': ['interpolate', ['linear'], ['zoom'], zoomAt(6), 1.5, zoomAt(96), 7],
-      'circle-color': [
-        'case',
-        ['<', ['get', 'index'], firstNewIndex],
-        MAP_COLOR.savedPalm,
-        MAP_COLOR.palm,
-      ],
+      'circle-radius': growing(zoomAt, 1.5, 7),
+      'circle-color': DISC_COLOR,
+      'circle-opacity': OPACITY,
       'circle-stroke-color': MAP_COLOR.edge,
-      'circle-stroke-width': ['interpolate', ['linear'], ['zoom'], zoomAt(6), 0.5, zoomAt(48), 2],
+      'circle-stroke-width': growing(zoomAt, 0.5, 2.4),
+      'circle-stroke-opacity': OPACITY,
     },
   },
   {
-    id: `${source}-numbers`,
+    id: `${source}-shapes`,
     type: 'symbol',
     source,
-    filter: palmsExcept([]),
-    minzoom: zoomAt(44),
+    filter: ['all', ['!', IS_CLUSTER], ['!', IS_DISC]],
     layout: {
-      'text-field': ['to-string', ['get', 'number']],
-      'text-font': FONT,
-      'text-size': 13,
-      'text-anchor': 'top',
-      'text-offset': [0, 0.7],
-      'text-allow-overlap': true,
+      'icon-image': ['get', 'mark'],
+      'icon-size': growing(zoomAt, 0.3, 1.2),
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
     },
-    paint: {
-      'text-color': MAP_COLOR.number,
-      'text-halo-color': MAP_COLOR.edge,
-      'text-halo-width': 1.75,
-    },
+    paint: { 'icon-opacity': OPACITY },
   },
 ];
+
+export const RING_COLORS = {
+  outside: MAP_COLOR.flag,
+  crowded: MAP_COLOR.flag,
+  chosen: MAP_COLOR.haloEdge,
+};
+
+export const ringLayer = (source, zoomAt) => ({
+  id: source,
+  type: 'circle',
+  source,
+  paint: { 'circle-radius': growing(zoomAt, 3, 15), 'circle-color': RING_COLORS[source] },
+});
+
+export const numberLayer = (source, minzoom) => ({
+  id: source,
+  type: 'symbol',
+  source,
+  minzoom,
+  layout: {
+    'text-field': ['to-string', ['get', 'number']],
+    'text-font': FONT,
+    'text-size': 13,
+    'text-anchor': 'top',
+    'text-offset': [0, 0.7],
+    'text-allow-overlap': true,
+  },
+  paint: {
+    'text-color': MAP_COLOR.number,
+    'text-halo-color': MAP_COLOR.edge,
+    'text-halo-width': 1.75,
+  },
+});

@@ -1,51 +1,59 @@
+import { between } from '../../../domain/geometry/planar.js';
+import { positionOf } from '../../../domain/geometry/rings.js';
 import { MAP_COLOR } from '../../constants/mapTheme.js';
-import { RADIUS, SHADOW } from '../../constants/theme.js';
+import { SHADOW } from '../../constants/theme.js';
+import { createMarker, disc, part } from './elements.js';
+import { createLoupe, LOUPE_SIZE } from './loupe.js';
 
-// How far above the palm its number sits: a thumb covers more than a marker does.
-const RISE = { marked: 38, held: 68 };
+const NUMBER_RISE = 38;
+const ABOVE_THUMB = 80;
+const SPRING_MS = 200;
 
-function part(style) {
-  const element = document.createElement('div');
-  Object.assign(element.style, {
-    position: 'absolute',
-    transform: 'translate(-50%, -50%)',
-    boxSizing: 'border-box',
-    pointerEvents: 'none',
-    borderRadius: `${RADIUS.round}px`,
-    ...style,
-  });
-  return element;
-}
-
-const disc = (size, background, edgeColor) =>
-  part({ width: `${size}px`, height: `${size}px`, background, border: `2px solid ${edgeColor}` });
-
-/** The one palm that is a view of its own, the marked or dragged one: a ring and its number. */
+/** The one palm that is a view of its own. While it is dragged it shows above the thumb, in a loupe. */
 export function createPin(gl, map) {
   const badge = part({
     padding: '4px 12px',
     font: 'bold 16px/22px sans-serif',
     background: MAP_COLOR.badge,
     color: MAP_COLOR.badgeText,
-    transition: 'top 120ms',
     ...SHADOW.floating,
   });
-  const element = document.createElement('div');
-  element.append(
-    disc(40, MAP_COLOR.halo, MAP_COLOR.haloEdge),
-    disc(16, MAP_COLOR.palm, MAP_COLOR.edge),
-    badge,
-  );
-  const marker = new gl.Marker({ element });
+  const dot = disc(14, MAP_COLOR.palm, MAP_COLOR.edge);
+  const loupe = createLoupe(map);
+  const raised = part({ top: `${-ABOVE_THUMB}px` });
+  raised.append(loupe.element, dot);
+  const marker = createMarker(gl, map, [disc(40, 'none', MAP_COLOR.haloEdge), raised, badge]);
+  let frame;
+
+  function place(palm, isHeld = false) {
+    cancelAnimationFrame(frame);
+    raised.hidden = !isHeld;
+    badge.textContent = palm.number;
+    badge.style.top = `${-(isHeld ? ABOVE_THUMB + LOUPE_SIZE / 2 + 8 : NUMBER_RISE)}px`;
+    marker.show(palm, palm.number);
+  }
+
+  function springBack(from, palm, onArrival, start = performance.now()) {
+    const share = (performance.now() - start) / SPRING_MS;
+    if (share >= 1) return onArrival();
+    const eased = between([from.lng, from.lat], [palm.lng, palm.lat], 1 - (1 - share) ** 3);
+    place({ ...palm, ...positionOf(eased) });
+    frame = requestAnimationFrame(() => springBack(from, palm, onArrival, start));
+  }
+
+  map.on('remove', () => cancelAnimationFrame(frame));
 
   return {
-    show({ number, lat, lng }, pose = 'marked') {
-      badge.textContent = number;
-      badge.style.top = `${-RISE[pose]}px`;
-      element.setAttribute('aria-label', number);
-      marker.setLngLat([lng, lat]);
-      if (!element.isConnected) marker.addTo(map);
+    show: (palm) => place(palm),
+    hide: marker.hide,
+    springBack,
+    lift(palm) {
+      place(palm, true);
+      loupe.open(palm);
     },
-    hide: () => marker.remove(),
+    carry(palm) {
+      place(palm, true);
+      loupe.lookAt(palm);
+    },
   };
 }

@@ -1,48 +1,75 @@
 import { SPACING_M } from '../../../domain/limits.js';
-import { unpackPalms } from '../palmMessages.js';
+import { rangesInclude } from '../../../domain/ranges.js';
+import { applyChanges, unpackPalms } from '../palmMessages.js';
+import { addGridLayer } from './gridLayer.js';
+import { createHereMarker } from './hereMarker.js';
+import { addMarkImages } from './markImages.js';
 import { addOutlineLayer } from './outlineLayer.js';
 import { addPalmLayer } from './palmLayer.js';
 import { createPin } from './pin.js';
 
-/** Everything drawn over the imagery. */
+/** Everything drawn over the imagery, and the `commands` that change it. */
 export function createScene(gl, map) {
-  const outline = addOutlineLayer(map);
+  addMarkImages(map);
+  const outline = addOutlineLayer(gl, map);
+  const grids = addGridLayer(gl, map, outline);
   const pin = createPin(gl, map);
-  let palmLayer = addPalmLayer(map, [], { spacingM: SPACING_M.max, firstNewIndex: 0 });
+  const rings = new Map();
+  let palmLayer = addPalmLayer(map, [], SPACING_M.max);
   let markedIndex = null;
 
   function pinMarkedPalm() {
-    const palm = palmLayer.palms[markedIndex];
+    const palm = palmLayer.palmAt(markedIndex);
     if (palm) pin.show(palm);
     else pin.hide();
   }
 
-  return {
-    outline,
-    palmLayer: () => palmLayer,
-    isMarked: (index) => index === markedIndex,
+  const ring = (source) => (ranges) => {
+    rings.set(source, ranges);
+    palmLayer.ring(source, ranges);
+  };
 
-    showPalms({ packed, ...look }) {
+  const commands = {
+    showOutline: outline.show,
+    showGrids: grids.show,
+    showHere: createHereMarker(gl, map),
+    ringChosen: ring('chosen'),
+    ringCrowded: ring('crowded'),
+    ringOutside: ring('outside'),
+    showPalms({ packed, spacingM, changes }) {
+      const palms = unpackPalms(packed);
+      if (changes) applyChanges(palms, changes);
       palmLayer.remove();
-      palmLayer = addPalmLayer(map, unpackPalms(packed), look);
+      palmLayer = addPalmLayer(map, palms, spacingM);
+      rings.forEach((ranges, source) => palmLayer.ring(source, ranges));
       pinMarkedPalm();
     },
-    movePalms(moves) {
-      palmLayer.move(moves);
+    changePalms(changes) {
+      const touched = palmLayer.change(changes);
+      for (const [source, ranges] of rings) {
+        if (touched.some((index) => rangesInclude(ranges, index))) palmLayer.ring(source, ranges);
+      }
       pinMarkedPalm();
     },
     markPalm(index) {
       markedIndex = index;
       pinMarkedPalm();
     },
+  };
 
+  return {
+    commands,
+    outline,
+    grids,
+    pin,
+    palmLayer: () => palmLayer,
+    isMarked: (index) => index === markedIndex,
     liftPalm(palm) {
       palmLayer.lift(palm.index);
-      pin.show(palm, 'held');
+      pin.lift(palm);
     },
-    carryPalm: (palm) => pin.show(palm, 'held'),
-    returnPalm() {
-      palmLayer.putDown();
+    returnPalm(palm) {
+      palmLayer.putDown(palm.index);
       pinMarkedPalm();
     },
   };

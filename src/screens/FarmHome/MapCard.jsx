@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { localArea } from '../../../domain/areaUnits.js';
-import { areaM2 } from '../../../domain/geometry/measure.js';
+import { toRings } from '../../../domain/geometry/rings.js';
 import { countByHealth, countPalms } from '../../../domain/palms/grove.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,6 +13,7 @@ import { useContentWidth } from '../../hooks/useContentWidth.js';
 import { useGrove, useIsOwner } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import FarmPlan from '../Farms/FarmPlan';
+import { useAreaFigures } from '../Map/useAreaFigures.js';
 
 const PLAN_HEIGHT = 140;
 
@@ -23,6 +23,7 @@ export default function MapCard({ farm }) {
   const isOwner = useIsOwner();
   const grove = useGrove(farm.id);
   const width = useContentWidth();
+  const [area] = useAreaFigures(farm.boundary ? toRings(farm.boundary) : [[]], farm.region);
   const open = (route) => navigation.navigate(route, { farmId: farm.id });
 
   if (!farm.boundary) {
@@ -40,17 +41,13 @@ export default function MapCard({ farm }) {
   }
 
   const health = countByHealth(grove);
-  const area = localArea(areaM2(farm.boundary), farm.region);
   const figures = [
     { value: format.number(countPalms(grove)), label: t('home.palms') },
     {
       value: format.number((health.get('watch') ?? 0) + (health.get('sick') ?? 0)),
       label: t('home.needCare'),
     },
-    {
-      value: format.number(area.value, area.value < 1 ? 2 : 1),
-      label: t(`map.units.${area.unit}`),
-    },
+    area,
   ];
   return (
     <Card flush>

@@ -1,57 +1,20 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { nextGridId } from './editor/grids.js';
+import GenerateForm from './GenerateForm';
+import SaveButton from './SaveButton';
 
-import Button from '../../components/Button';
-import Figures from '../../components/Figures';
-import IconButton from '../../components/IconButton';
-import NumberField from '../../components/NumberField';
-import Row from '../../components/Row';
-import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
-import { useWords } from '../../hooks/useWords.js';
-import { hasChanges } from './editor/plan.js';
-import { explainRefusal } from './explainRefusal.js';
-import { useAreaFigure } from './useAreaFigure.js';
+export default function BoundaryStep({ editor, saving }) {
+  const { plan, farm } = editor;
+  const gridId = plan.grids.find(({ area }) => !area)?.id ?? nextGridId(plan);
 
-export default function BoundaryStep({ farm, editor }) {
-  const { t, format } = useWords();
-  const { plan, refusal } = editor;
-  const area = useAreaFigure(plan.rings, farm.region);
-  const corners = { value: format.number(plan.rings[0].length), label: t('map.corners') };
-
-  function generate() {
-    Keyboard.dismiss();
-    editor.generate();
-  }
-
+  // A saved farm may be redrawn without planting anything more.
   return (
-    <>
-      <Row gap={SPACE.sm}>
-        <Figures figures={[corners, area]} style={styles.wide} />
-        <NumberField
-          label={t('map.spacing')}
-          unit={t('map.metres')}
-          selectTextOnFocus
-          value={editor.spacingText}
-          error={refusal?.code === 'bad-spacing' && explainRefusal(refusal, t)}
-          onChange={editor.typeSpacing}
-          onSubmitEditing={generate}
-          style={styles.wide}
-        />
-      </Row>
-      <Row gap={SPACE.sm} align="stretch">
-        <IconButton
-          icon="trash-outline"
-          label={t('map.startOver')}
-          disabled={!hasChanges(plan)}
-          onPress={editor.startOver}
-          style={styles.discard}
-        />
-        <Button icon="apps" label={t('map.generate')} onPress={generate} style={styles.wide} />
-      </Row>
-    </>
+    <GenerateForm
+      editor={editor}
+      gridId={gridId}
+      rings={plan.rings}
+      kind={farm.boundary ? 'outline' : 'main'}
+    >
+      {farm.boundary && <SaveButton short editor={editor} saving={saving} />}
+    </GenerateForm>
   );
 }
-
-const styles = StyleSheet.create({
-  wide: { flex: 1 },
-  discard: { width: 52, borderWidth: 1, borderColor: COLOR.outline, borderRadius: RADIUS.card },
-});

@@ -1,55 +1,55 @@
-import { useMemo } from 'react';
-
-import { contains } from '../../../domain/geometry/measure.js';
-import { toPolygon } from '../../../domain/geometry/rings.js';
-import Banner from '../../components/Banner';
 import { useWords } from '../../hooks/useWords.js';
-import { savedPositions } from './editor/plan.js';
 import { explainRefusal } from './explainRefusal.js';
+import FlaggedPalms from './FlaggedPalms';
+import MapBanner from './MapBanner';
 import MapHint from './MapHint';
 
 const HINT_ICONS = {
   locating: 'locate',
-  firstCorner: 'finger-print',
-  nextCorner: 'finger-print',
   adjust: 'move',
+  reshape: 'move',
+  fit: 'move',
   drag: 'hand-left',
+  nudge: 'move',
+  addBlock: 'duplicate',
 };
 
-function hintFor({ step, plan }, isLocating) {
+/** The warnings that each step can do something about. */
+const FLAGS = { boundary: ['outside'], grid: [], palms: ['outside', 'crowded'] };
+
+function boundaryHint({ plan, shown }) {
   const corners = plan.rings[0].length;
-  if (isLocating) return 'locating';
-  if (step === 'palms') return 'drag';
-  if (corners === 0) return 'firstCorner';
-  return corners < 4 ? 'nextCorner' : 'adjust';
+  if (corners < 4) return corners === 0 ? 'firstCorner' : 'nextCorner';
+  return shown.count > 0 ? 'reshape' : 'adjust';
 }
 
-function countLeftOutside(rings, grove, savedMoves) {
-  const boundary = toPolygon(rings);
-  return savedPositions(grove, savedMoves).filter((palm) => !contains(boundary, palm)).length;
+function hintFor(editor) {
+  const { plan, step, mode, fitting, chosen } = editor;
+  if (plan.sketch) return plan.sketch.purpose;
+  if (step === 'boundary') return boundaryHint(editor);
+  if (step === 'grid') return fitting ? 'fit' : 'addBlock';
+  if (mode === 'add') return 'add';
+  return chosen.length === 1 ? 'nudge' : 'drag';
 }
 
-/** What to do next, or why the last thing could not be done. */
-export default function EditorNotices({ editor, grove, isLocating }) {
+/** What to do next, or why the last thing could not be done, and any palms that need a look. */
+export default function EditorNotices({ editor, isLocating, onChoose }) {
   const { t } = useWords();
-  const { refusal, step, plan } = editor;
-  const { rings, savedMoves } = plan;
-  const hint = hintFor(editor, isLocating);
-  const mayLeavePalms = plan.isRedrawn && step === 'palms';
-  const count = useMemo(
-    () => (mayLeavePalms ? countLeftOutside(rings, grove, savedMoves) : 0),
-    [mayLeavePalms, rings, grove, savedMoves],
-  );
+  const { refusal, plan } = editor;
+  const hint = isLocating ? 'locating' : hintFor(editor);
+  const flags = plan.sketch ? [] : FLAGS[editor.step].filter((reason) => editor[reason].length > 0);
 
   return (
     <>
       {/* A bad spacing is explained beside its field. */}
       {refusal && refusal.code !== 'bad-spacing' ? (
-        <Banner message={explainRefusal(refusal, t)} />
+        <MapBanner message={explainRefusal(refusal, t)} />
       ) : (
-        <MapHint icon={HINT_ICONS[hint]} message={t(`map.hints.${hint}`)} />
+        flags.length === 0 && <MapHint icon={HINT_ICONS[hint]} message={t(`map.hints.${hint}`)} />
       )}
-      {count > 0 && <Banner tone="warning" message={t('map.leftOutside', { palms: count })} />}
+      {flags.map((reason) => (
+        <FlaggedPalms key={reason} reason={reason} palms={editor[reason]} onChoose={onChoose} />
+      ))}
     </>
   );
 }

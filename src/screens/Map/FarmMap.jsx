@@ -1,6 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
@@ -9,6 +8,7 @@ import { COLOR, SPACE } from '../../constants/theme.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useMapBridge } from '../../map/useMapBridge.js';
+import MapBanner from './MapBanner';
 import MapButton from './MapButton';
 
 /** The imagery's logo and credits must stay uncovered. */
@@ -42,10 +42,10 @@ export default function FarmMap({ drawing, handlers, buttons, children }) {
       />
       <View style={styles.notices}>
         {children}
-        {!hasImagery && <Banner tone="info" icon="cloud-offline" message={t('map.noImagery')} />}
+        {!hasImagery && <MapBanner tone="info" icon="cloud-offline" message={t('map.noImagery')} />}
       </View>
       {isReady ? (
-        <Row gap={SPACE.sm} style={styles.buttons}>
+        <Row gap={SPACE.xs + 2} align="flex-end" style={styles.buttons}>
           {buttons}
           <View style={styles.gap} />
           <MapButton icon="remove" label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
@@ -67,7 +67,7 @@ const overlay = { position: 'absolute', start: SPACE.md, end: SPACE.md };
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLOR.ground },
-  notices: { ...overlay, top: SPACE.md, gap: SPACE.sm, pointerEvents: 'none' },
+  notices: { ...overlay, top: SPACE.md, gap: SPACE.xs, pointerEvents: 'box-none' },
   buttons: { ...overlay, bottom: PANEL_OVERLAP + CREDITS_HEIGHT, pointerEvents: 'box-none' },
   gap: { flex: 1, pointerEvents: 'none' },
 });

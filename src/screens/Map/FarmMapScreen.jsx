@@ -1,53 +1,63 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { toRings } from '../../../domain/geometry/rings.js';
-import { listPalms } from '../../../domain/palms/grove.js';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
-import { useFarm, useGrove, useIsOwner } from '../../hooks/useUser.js';
+import Segments from '../../components/Segments';
+import { useFarm, useIsOwner } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { viewAt, viewOf } from '../../map/views.js';
-import { ZOOM } from '../../map/zoom.js';
-import FarmFigures from './FarmFigures';
-import FarmMap from './FarmMap';
-import MapButton from './MapButton';
-import MapHint from './MapHint';
+import AreaPicker from './AreaPicker';
+import Legend from './Legend';
+import { LEGENDS } from './legends.js';
 import MapPanel from './MapPanel';
+import MapTool from './MapTool';
+import SavedMap from './SavedMap';
+import { useFarmDrawing } from './useFarmDrawing.js';
 
 /** The map of a farm that has been traced. Nothing can be moved here. */
 export default function FarmMapScreen({ navigation, route }) {
   const { farmId, palmId } = route.params;
   const { t } = useWords();
   const isOwner = useIsOwner();
-  const { name, boundary, spacingM, region } = useFarm(farmId);
-  const palms = listPalms(useGrove(farmId));
-  const rings = useMemo(() => toRings(boundary), [boundary]);
-
+  const { name } = useFarm(farmId);
+  const [colouring, setColouring] = useState('health');
   const [markedId, setMarkedId] = useState(palmId);
-  const markedIndex = useMemo(
-    () => palms.findIndex(({ id }) => id === markedId),
-    [palms, markedId],
-  );
-  const marked = palms[markedIndex];
-  const [view, setView] = useState(() => (marked ? viewAt(marked, ZOOM.palm) : viewOf(boundary)));
+  const [isPicking, setIsPicking] = useState(false);
+  const farmDrawing = useFarmDrawing(farmId, colouring, palmId);
+  const { palms } = farmDrawing.drawing;
+
+  function palmTap(index) {
+    const id = palms[index]?.id;
+    setMarkedId(id);
+    if (!id) return;
+    // Going back to the palm's page that opened this map keeps maps from piling up in the stack.
+    const open = palmId ? navigation.popTo : navigation.navigate;
+    open('PalmDetail', { farmId, palmId: id });
+  }
 
   return (
     <Screen bare title={name}>
-      <FarmMap
-        drawing={{ view, rings, palms, spacingM, markedIndex }}
-        handlers={{ palmTap: (index) => setMarkedId(palms[index]?.id) }}
-        buttons={
-          <MapButton
-            icon="scan"
-            label={t('map.wholeFarm')}
-            onPress={() => setView(viewOf(boundary))}
+      <SavedMap
+        farmDrawing={farmDrawing}
+        extras={{ markedIndex: palms.findIndex(({ id }) => id === markedId) }}
+        handlers={{ palmTap }}
+        hint={t('map.hints.explore')}
+        tool={
+          <MapTool
+            floating
+            icon="crop"
+            label={t('map.pick.start')}
+            onPress={() => setIsPicking(true)}
           />
         }
-      >
-        {!marked && <MapHint icon="finger-print" message={t('map.hints.explore')} />}
-      </FarmMap>
+      />
       <MapPanel>
-        <FarmFigures palmCount={palms.length} spacingM={spacingM} rings={rings} region={region} />
+        <Segments
+          label={t('map.legend.colourBy')}
+          options={Object.keys(LEGENDS).map((value) => ({ value, label: t(`palms.${value}`) }))}
+          value={colouring}
+          onChange={setColouring}
+        />
+        <Legend entries={farmDrawing.legend} />
         {isOwner && (
           <Button
             kind="outline"
@@ -57,6 +67,14 @@ export default function FarmMapScreen({ navigation, route }) {
           />
         )}
       </MapPanel>
+      {isPicking && (
+        <AreaPicker
+          farmId={farmId}
+          colouring={colouring}
+          onChoose={(palmSet) => navigation.navigate('BulkUpdate', { farmId, palmSet })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

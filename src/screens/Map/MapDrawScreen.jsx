@@ -1,89 +1,90 @@
+import Banner from '../../components/Banner';
 import BarButton from '../../components/BarButton';
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
-import { useFarm, useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { viewAt } from '../../map/views.js';
+import { ZOOM } from '../../map/zoom.js';
 import BoundaryStep from './BoundaryStep';
+import { drawingOf, handlersOf } from './editor/drawing.js';
+import { hasChanges } from './editor/plan.js';
 import { useEditor } from './editor/useEditor.js';
+import { useSavePlan } from './editor/useSavePlan.js';
+import EditorButtons from './EditorButtons';
 import EditorNotices from './EditorNotices';
 import FarmMap from './FarmMap';
-import MapButton from './MapButton';
+import GridStep from './GridStep';
 import MapPanel from './MapPanel';
 import PalmsStep from './PalmsStep';
 import PlaceSheet from './PlaceSheet';
+import SketchStep from './SketchStep';
 import { usePlacing } from './usePlacing.js';
 
-const STEPS = { boundary: BoundaryStep, palms: PalmsStep };
+const STEPS = { boundary: BoundaryStep, grid: GridStep, palms: PalmsStep };
 
 export default function MapDrawScreen({ route }) {
   const { t } = useWords();
-  const farm = useFarm(route.params.farmId);
-  const grove = useGrove(farm.id);
+  const { farm, grove, saving } = useSavePlan(route.params.farmId);
   const editor = useEditor(farm, grove);
-  const { plan, shown, step } = editor;
-  const placing = usePlacing(plan.rings);
-  const Step = STEPS[step];
+  const { plan, shown, history, step, mode, act } = editor;
+  const placing = usePlacing(plan.rings, farm.boundary);
+  const Step = plan.sketch ? SketchStep : STEPS[step];
+  const handlers = handlersOf(editor);
 
-  const drawing = {
-    ...shown,
-    view: placing.view,
-    tool: step,
-    rings: plan.rings,
-    crossings: editor.refusal?.details?.crossings,
-    spacingM: editor.spacingM,
-    markedIndex: editor.markedIndex,
-  };
-  const handlers = {
-    groundTap(position) {
-      placing.stopLocating();
-      editor.addCorner(position);
-    },
-    cornerDrop: editor.dropCorner,
-    palmTap: editor.markPalm,
-    palmDrop: editor.dropPalm,
-  };
+  function groundTap(position) {
+    placing.stopLocating();
+    handlers.groundTap(position);
+  }
+
+  function goToPalm(palm) {
+    act('chooseStep', { step: 'palms' });
+    editor.choose({ chosenIds: [shown.idAt(palm.index)] });
+    placing.choose(viewAt(palm, ZOOM.palm));
+  }
 
   const actions = (
     <>
       <BarButton
+        icon="trash-outline"
+        label={t('map.startOver')}
+        disabled={!hasChanges(plan)}
+        onPress={() => act('startOver')}
+      />
+      <BarButton
         icon="arrow-undo"
         label={t('map.undo')}
-        disabled={!editor.canUndo}
-        onPress={editor.undo}
+        disabled={history.past.length === 0}
+        onPress={() => act('undo')}
       />
       <BarButton
         icon="arrow-redo"
         label={t('map.redo')}
-        disabled={!editor.canRedo}
-        onPress={editor.redo}
+        disabled={history.future.length === 0}
+        onPress={() => act('redo')}
       />
-    </>
-  );
-  const buttons = (
-    <>
-      <MapButton icon="locate" label={t('map.locate')} onPress={placing.locate} />
-      {step === 'boundary' && (
-        <MapButton icon="search" label={t('map.find')} onPress={placing.ask} />
-      )}
     </>
   );
 
   return (
     <Screen bare title={farm.name} actions={actions}>
-      <FarmMap drawing={drawing} handlers={handlers} buttons={buttons}>
-        <EditorNotices editor={editor} grove={grove} isLocating={placing.isLocating} />
+      <FarmMap
+        drawing={{ ...drawingOf(editor, t), view: placing.view, here: placing.here }}
+        handlers={{ ...handlers, groundTap }}
+        buttons={<EditorButtons editor={editor} placing={placing} />}
+      >
+        <EditorNotices editor={editor} isLocating={placing.isLocating} onChoose={goToPalm} />
       </FarmMap>
-      <MapPanel>
-        <Segments
-          label={t('map.step')}
-          value={step}
-          onChange={editor.chooseStep}
-          options={[
-            { value: 'boundary', label: t('map.boundary') },
-            { value: 'palms', label: t('map.palms'), disabled: shown.palms.length === 0 },
-          ]}
-        />
-        <Step farm={farm} editor={editor} />
+      <MapPanel stage={[step, plan.sketch?.purpose, mode === 'spacing'].join()}>
+        {!plan.sketch && (
+          <Segments
+            label={t('map.step')}
+            value={step}
+            onChange={(chosen) => act('chooseStep', { step: chosen })}
+            options={Object.keys(STEPS).map((value) => ({ value, label: t(`map.steps.${value}`) }))}
+          />
+        )}
+        <Banner message={saving.problem} />
+        <Step editor={editor} saving={saving} />
       </MapPanel>
       {placing.askReason && (
         <PlaceSheet

@@ -5,7 +5,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
 
-export default function MapHint({ icon, message }) {
+export default function MapHint({ icon = 'finger-print', message }) {
   return (
     <Row gap={SPACE.sm} aria-live="polite" style={styles.hint}>
       <Icon name={icon} size={18} color={COLOR.lime} />
@@ -18,6 +18,7 @@ export default function MapHint({ icon, message }) {
 
 const styles = StyleSheet.create({
   hint: {
+    pointerEvents: 'none',
     alignSelf: 'center',
     maxWidth: '100%',
     minHeight: 36,

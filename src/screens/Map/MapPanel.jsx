@@ -1,10 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import TapGuard from '../../components/TapGuard';
 import { PANEL_OVERLAP } from '../../constants/mapTheme.js';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
 
-/** The controls under the map. They scroll when the keyboard or large text leaves too little room. */
-export default function MapPanel({ children }) {
+/**
+ * The controls under the map. They scroll when the keyboard or large text leaves too little room.
+ * When the `stage` changes, a double tap on Generate must not press the Save that takes its place.
+ */
+export default function MapPanel({ stage, children }) {
   return (
     <ScrollView
       bounces={false}
@@ -13,6 +17,7 @@ export default function MapPanel({ children }) {
       contentContainerStyle={styles.content}
     >
       {children}
+      <TapGuard key={stage} style={styles.lastRow} />
     </ScrollView>
   );
 }
@@ -25,5 +30,6 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,
   },
+  lastRow: { top: 'auto', height: 68 },
   content: { padding: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
 });

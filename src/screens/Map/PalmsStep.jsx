@@ -1,32 +1,65 @@
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import { useWords } from '../../hooks/useWords.js';
-import { hasChanges } from './editor/plan.js';
-import { useSavePlan } from './editor/useSavePlan.js';
-import FarmFigures from './FarmFigures';
+import { useNavigation } from '@react-navigation/native';
 
-export default function PalmsStep({ farm, editor }) {
+import { useWords } from '../../hooks/useWords.js';
+import { rowOf } from './editor/rowOf.js';
+import FarmFigures from './FarmFigures';
+import MapTool from './MapTool';
+import SaveButton from './SaveButton';
+import ToolRow from './ToolRow';
+
+function ChosenTools({ editor: { farm, shown, chosen, act, choose } }) {
   const { t } = useWords();
-  const { plan, shown, spacingM } = editor;
-  const saving = useSavePlan(farm, plan);
-  const count = plan.grid?.palms.length;
+  const navigation = useNavigation();
+  const idsOf = (palms) => palms.map((palm) => shown.idAt(palm.index));
+  const [{ index }] = chosen;
+  const isOne = chosen.length === 1;
 
   return (
     <>
-      <FarmFigures
-        palmCount={shown.palms.length}
-        spacingM={spacingM}
-        rings={plan.rings}
-        region={farm.region}
+      <MapTool
+        danger
+        icon="trash"
+        label={isOne ? t('map.palm.remove') : t('map.palm.removeMany', { count: chosen.length })}
+        onPress={() => act('removePalms', { ids: idsOf(chosen) })}
       />
-      <Banner message={saving.problem} />
-      <Button
-        icon="checkmark"
-        label={count ? t('map.savePalms', { count }) : t('map.saveChanges')}
-        busy={saving.busy}
-        disabled={!hasChanges(plan)}
-        onPress={saving.run}
-      />
+      {isOne && (
+        <MapTool
+          icon="ellipsis-horizontal"
+          label={t('map.palm.row')}
+          onPress={() => choose({ chosenIds: idsOf(rowOf(shown, index)) })}
+        />
+      )}
+      {isOne && index < shown.saved.length && (
+        <MapTool
+          icon="pricetag"
+          label={t('map.palm.number')}
+          onPress={() =>
+            navigation.navigate('PalmEditor', { farmId: farm.id, palmId: shown.idAt(index) })
+          }
+        />
+      )}
+      <MapTool icon="checkmark" label={t('map.done')} onPress={() => choose({ chosenIds: [] })} />
+    </>
+  );
+}
+
+export default function PalmsStep({ editor, saving }) {
+  const { plan, farm, shown, spacings, chosen, mode } = editor;
+  return (
+    <>
+      <ToolRow>
+        {chosen.length > 0 && mode !== 'add' ? (
+          <ChosenTools editor={editor} />
+        ) : (
+          <FarmFigures
+            palmCount={shown.count}
+            spacings={spacings}
+            rings={plan.rings}
+            region={farm.region}
+          />
+        )}
+      </ToolRow>
+      <SaveButton editor={editor} saving={saving} />
     </>
   );
 }

@@ -1,51 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { toPolygon } from '../../../domain/geometry/rings.js';
 import { GROWING_REGIONS } from '../../../domain/growingRegions.js';
-import { useServices } from '../../hooks/useServices.js';
 import { viewAt, viewOf } from '../../map/views.js';
 import { ZOOM } from '../../map/zoom.js';
+import { useHere } from './useHere.js';
 
 /**
- * Where the editor's map looks: at the drawing if there is one, or else where the phone is. Failing
- * that, `askReason` says why the user is being asked.
+ * Where the editor's map looks: at the drawing or the saved boundary, or else where the phone is.
+ * Failing that, `askReason` says why the user is being asked.
  */
-export function usePlacing(rings) {
-  const { location } = useServices();
-  const isBlank = rings[0].length === 0;
+export function usePlacing(rings, boundary) {
+  const land = rings[0].length > 0 ? toPolygon(rings) : boundary;
   const [view, setView] = useState(() =>
-    isBlank ? viewAt(GROWING_REGIONS[0], ZOOM.farm) : viewOf(toPolygon(rings)),
+    land ? viewOf(land) : viewAt(GROWING_REGIONS[0], ZOOM.farm),
   );
-  const [isLocating, setIsLocating] = useState(isBlank);
   const [askReason, setAskReason] = useState(null);
-
-  // A fix that arrives after the user has moved on must not pull the map from under them.
-  useEffect(() => {
-    if (!isLocating) return undefined;
-    let isWanted = true;
-    function finish(position, reason) {
-      if (!isWanted) return;
-      setIsLocating(false);
-      if (position) setView(viewAt(position, ZOOM.farm));
-      else setAskReason(reason);
-    }
-    location.current().then(
-      (position) => finish(position, 'denied'),
-      () => finish(null, 'noFix'),
-    );
-    return () => {
-      isWanted = false;
-    };
-  }, [isLocating, location]);
+  const locating = useHere({
+    atOnce: !land,
+    onFound: (position) => setView(viewAt(position, land ? ZOOM.palm : ZOOM.farm)),
+    onMissed: setAskReason,
+  });
 
   return {
+    ...locating,
     view,
-    isLocating,
     askReason,
-    locate: () => setIsLocating(true),
-    stopLocating: () => setIsLocating(false),
     ask() {
-      setIsLocating(false);
+      locating.stopLocating();
       setAskReason('asked');
     },
     stopAsking: () => setAskReason(null),

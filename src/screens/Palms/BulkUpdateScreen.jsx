@@ -3,7 +3,12 @@ import { object } from 'yup';
 import { setOnPalms } from '../../../domain/changes/palmChanges.js';
 import { logWork } from '../../../domain/changes/workChanges.js';
 import { fieldsFromInputs, PALM_INPUTS } from '../../../domain/palms/inputs.js';
-import { byNumbers, selectionSchema, selectPalms } from '../../../domain/palms/selection.js';
+import {
+  byNumbers,
+  selectionOf,
+  selectionSchema,
+  selectPalms,
+} from '../../../domain/palms/selection.js';
 import { workInputs } from '../../../domain/records/workEntries.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
@@ -31,7 +36,7 @@ export default function BulkUpdateScreen({ route }) {
   const { writeReversible } = useUndoable();
   const newEntry = useNewEntry();
   const today = useToday();
-  const { farmId } = route.params;
+  const { farmId, palmSet } = route.params;
   const grove = useGrove(farmId);
   const [subject, setSubject] = useState('variety');
   const isWork = subject === 'work';
@@ -42,7 +47,7 @@ export default function BulkUpdateScreen({ route }) {
       ...(isWork ? workInputs(today) : { [subject]: PALM_INPUTS[subject] }),
     }),
     initialValues: {
-      selection: byNumbers(),
+      selection: palmSet ? selectionOf(grove, palmSet) : byNumbers(),
       variety: '',
       age: '',
       health: '',

@@ -1,11 +1,14 @@
-import { varietiesOf } from '../../../domain/palms/grove.js';
-import { byNumbers, selectPalms } from '../../../domain/palms/selection.js';
+import { useState } from 'react';
+import { countPalms, varietiesOf } from '../../../domain/palms/grove.js';
+import { byNumbers, selectionOf, selectPalms } from '../../../domain/palms/selection.js';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import PickerField from '../../components/PickerField';
 import SegmentsField from '../../components/SegmentsField';
 import TextField from '../../components/TextField';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import AreaPicker from '../Map/AreaPicker';
 import { usePalmWords } from './usePalmWords.js';
 
 const WAYS = ['numbers', 'variety', 'all'];
@@ -15,6 +18,7 @@ export default function PalmSelector({ farmId, value, onChange, error }) {
   const { t, format } = useWords();
   const { varietyLabel } = usePalmWords();
   const grove = useGrove(farmId);
+  const [isPicking, setIsPicking] = useState(false);
   const { count, missing, dead } = selectPalms(grove, value);
   const varieties = varietiesOf(grove).map((row) => row.variety);
 
@@ -39,6 +43,21 @@ export default function PalmSelector({ farmId, value, onChange, error }) {
           value={value.text}
           error={error}
           onChange={(text) => change({ text, palms: undefined })}
+        />
+      )}
+      {value.by === 'numbers' && countPalms(grove) > 0 && (
+        <Button
+          kind="outline"
+          icon="map"
+          label={t('selector.onMap')}
+          onPress={() => setIsPicking(true)}
+        />
+      )}
+      {isPicking && (
+        <AreaPicker
+          farmId={farmId}
+          onChoose={(palms) => change(selectionOf(grove, palms))}
+          onClose={() => setIsPicking(false)}
         />
       )}
       {value.by === 'variety' && (

@@ -1,4 +1,5 @@
 import { minus } from '../../../domain/geometry/planar.js';
+import { ARM } from '../../../src/map/controller/lever.js';
 import { metresPerPoint, ZOOM } from '../../../src/map/zoom.js';
 import { AL_AHSA, box, positionAt } from '../../support/land.js';
 import { words } from '../../support/words.js';
@@ -16,11 +17,13 @@ const worldPoint = ({ lat, lng }, zoom) =>
 export const centredBox = (widthM, heightM) => box(widthM, heightM, [-widthM / 2, -heightM / 2]);
 
 /** The open map editor, worked by touch. Places are metres east and north of `centre`. */
-export function mapOn(page, { language = 'en', centre = AL_AHSA } = {}) {
+export function mapOn(
+  page,
+  { language = 'en', centre = AL_AHSA, zoom = ZOOM.farm, within = page } = {},
+) {
   const t = words(language);
-  const button = (key, values) => page.getByRole('button', { name: t(key, values), exact: true });
-  const canvas = page.getByRole('region', { name: t('map.label') });
-  let zoom = ZOOM.farm;
+  const button = (key, values) => within.getByRole('button', { name: t(key, values), exact: true });
+  const canvas = within.getByRole('region', { name: t('map.label') });
 
   async function pointAt(place) {
     const { x, y, width, height } = await canvas.boundingBox();
@@ -37,7 +40,7 @@ export function mapOn(page, { language = 'en', centre = AL_AHSA } = {}) {
     zoom += steps;
   }
 
-  return {
+  const map = {
     button,
     pointAt,
     zoomBy,
@@ -64,16 +67,53 @@ export function mapOn(page, { language = 'en', centre = AL_AHSA } = {}) {
     drag: async (from, to, options) =>
       stroke(page, [[await pointAt(from), await pointAt(to)]], options),
 
+    /** Drags the lever's knob about a pivot, between two angles in degrees anticlockwise from east. */
+    turn([east, north], ...degrees) {
+      const armM = ARM * metresPerPoint(zoom, centre.lat);
+      const angles = degrees.map((angle) => (angle * Math.PI) / 180);
+      return map.drag(
+        ...angles.map((angle) => [east + armM * Math.cos(angle), north + armM * Math.sin(angle)]),
+      );
+    },
+
+    step: (name) => page.getByRole('radio', { name: t(`map.steps.${name}`), exact: true }).tap(),
+
     async generate(spacing) {
-      await page.getByRole('textbox', { name: t('map.spacing') }).fill(String(spacing));
-      await button('map.generate').tap();
+      const field = page.getByRole('textbox', { name: t('map.spacing') });
+      await field.fill(String(spacing));
+      // The label holds the count of palms, and Generate is the first button after the field.
+      await field.locator('xpath=following::button[1]').tap();
+    },
+
+    async cutOut(corners) {
+      await map.step('boundary');
+      await button('map.hole.start').tap();
+      await map.tap(...corners);
+      await button('map.hole.finish').tap();
+    },
+
+    async addBlock(corners, spacing) {
+      await map.step('grid');
+      await button('map.grid.addBlock').tap();
+      await map.tap(...corners);
+      await map.generate(spacing);
     },
 
     async save() {
-      // The label holds the count of palms, and Save is the screen's last button.
-      await page.getByRole('radio', { name: t('map.palms'), checked: true }).waitFor();
+      // Its label holds a count too, and Save is the screen's last button.
+      await page.getByRole('textbox', { name: t('map.spacing') }).waitFor({ state: 'hidden' });
       await page.getByRole('button').last().tap();
       await button('home.openMap').waitFor();
     },
+
+    /** From Farm home to the boundary of its saved map, looking at the centre. */
+    async reopen() {
+      await button('home.openMap').tap();
+      await button('map.edit').tap();
+      await map.step('boundary');
+      await button('map.find').tap();
+      await map.pasteCentre();
+    },
   };
+  return map;
 }

@@ -3,7 +3,7 @@ import { between } from '../../../domain/geometry/planar.js';
 const STEPS = 8;
 
 /** Moves fingers together, each along a `[from, to]` of screen points, once `holdUntil` is over. */
-export async function stroke(page, fingers, { holdUntil } = {}) {
+export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
   const session = await page.context().newCDPSession(page);
   const send = (type, points) =>
     session.send('Input.dispatchTouchEvent', {
@@ -15,6 +15,7 @@ export async function stroke(page, fingers, { holdUntil } = {}) {
   await send('touchStart', partWay(0));
   await holdUntil?.();
   for (let step = 1; step <= STEPS; step++) await send('touchMove', partWay(step / STEPS));
+  await beforeLift?.();
   await send('touchEnd', []);
   await session.detach();
 }

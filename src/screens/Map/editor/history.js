@@ -1,9 +1,7 @@
-const MOST_STEPS = 200;
-
 export const startHistory = (present) => ({ past: [], present, future: [] });
 
 export const record = ({ past, present }, next) => ({
-  past: [...past, present].slice(-MOST_STEPS),
+  past: [...past, present],
   present: next,
   future: [],
 });

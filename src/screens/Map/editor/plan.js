@@ -1,43 +1,58 @@
-// A plan is what the editor would save: an outline, a grid of new palms, and palms moved by hand.
-// Moves are kept apart from the palms, so a step of history costs the same on any size of farm.
+// A plan is what the editor would save, as plain data. Grids are layouts rather than palms, and
+// edits by hand are kept apart from them, so a step of history or a draft is small on any farm.
+import { contains } from '../../../../domain/geometry/measure.js';
 import { toPolygon, toRings } from '../../../../domain/geometry/rings.js';
-import { generateGrid } from '../../../../domain/grid.js';
-import { listPalms, nextPalmNumber } from '../../../../domain/palms/grove.js';
+import { parseBlockId } from '../../../../domain/palms/ids.js';
+import { palmSetOf, unitePalmSets } from '../../../../domain/palms/palmSet.js';
 
-export const planOf = (farm) => ({
+/** Until it is saved, a palm's id is its index in its grid, or in this list of single palms. */
+export const ADDED = 'added';
+
+export const plantingsOf = (grove) => [
+  ...new Set([...grove.keys()].map((id) => parseBlockId(id).plantingId)),
+];
+
+export const planOf = ({ farm, grove }) => ({
   rings: farm.boundary ? toRings(farm.boundary) : [[]],
   isRedrawn: false,
-  grid: null,
-  /** Positions by palm number. */
-  gridMoves: {},
+  /** Whether the boundary was deleted, to be traced afresh. */
+  isRetraced: false,
+  /** Why the outline cannot be saved as it is: `{ code, details }`. */
+  flaw: farm.boundary ? null : { code: 'no-area' },
+  /** `{ id, area, spacingM, startCorner, fit, layout }`. One with no area fills what others leave. */
+  grids: [],
+  /** `{ lat, lng, gridId }`, with the grid in whose rows the palm is numbered, if any. */
+  added: [],
   /** Positions by palm id. */
-  savedMoves: {},
+  moves: {},
+  /** A set of palms. */
+  removed: {},
+  /** A shape being traced: `{ purpose, rings }`, for a 'hole', a 'block' or a 'removal'. */
+  sketch: null,
+  /** The saved plantings that the plan has made room for. */
+  plantings: plantingsOf(grove),
+  /** The step that shows the latest edit. */
+  step: farm.boundary ? 'palms' : 'boundary',
 });
 
-export const hasChanges = ({ isRedrawn, grid, savedMoves }) =>
-  isRedrawn || grid !== null || Object.keys(savedMoves).length > 0;
+export const hasChanges = ({ isRedrawn, grids, added, moves, removed }) =>
+  isRedrawn || [grids, added, moves, removed].some((part) => Object.keys(part).length > 0);
 
-export const withGrid = (plan, grid) => ({ ...plan, grid, gridMoves: {} });
+export const isOnLand = ({ rings }, position) => contains(toPolygon(rings), position);
 
-/** A grid belongs to the outline that it was laid in, and goes when that changes. */
-export const withRings = (plan, rings) => ({ ...withGrid(plan, null), rings, isRedrawn: true });
+export const withPalmAt = (plan, id, position) => ({
+  ...plan,
+  moves: { ...plan.moves, [id]: position },
+});
 
-export const withPalmAt = (plan, { id, number }, position) =>
-  id
-    ? { ...plan, savedMoves: { ...plan.savedMoves, [id]: position } }
-    : { ...plan, gridMoves: { ...plan.gridMoves, [number]: position } };
+export const withoutPalms = (plan, ids) => ({
+  ...plan,
+  removed: unitePalmSets(plan.removed, palmSetOf(ids)),
+});
 
-/** A grid also goes once other palms are saved, as they have taken its numbers. */
-export const onGrove = (plan, grove) =>
-  plan.grid && plan.grid.firstNumber !== nextPalmNumber(grove) ? withGrid(plan, null) : plan;
-
-export const savedPositions = (grove, savedMoves) =>
-  listPalms(grove).map((palm) => savedMoves[palm.id] ?? palm);
-
-/** The grid that fills a plan's outline around the saved palms. Throws what `generateGrid` does. */
-export function layGrid({ rings, savedMoves }, grove, spacingM) {
-  const firstNumber = nextPalmNumber(grove);
-  const saved = savedPositions(grove, savedMoves);
-  const palms = generateGrid(toPolygon(rings), spacingM, { saved, firstNumber });
-  return { spacingM, firstNumber, savedMoves, palms };
+export function withPalmAdded(plan, position) {
+  const grid = plan.grids
+    .filter(({ area }) => !area || contains(toPolygon([area]), position))
+    .pop();
+  return { ...plan, added: [...plan.added, { ...position, gridId: grid?.id ?? null }] };
 }

@@ -1,56 +1,57 @@
-import { withCornerAt } from '../../../../domain/geometry/rings.js';
-import { MAX_CORNERS } from '../../../../domain/limits.js';
+import { Refusal } from '../../../../domain/refusal.js';
+import { catchUp } from './catchUp.js';
+import { EDITS } from './edits.js';
 import { record, redo, startHistory, undo } from './history.js';
-import { withGrid, withPalmAt, withRings } from './plan.js';
 
-const stepFor = ({ rings, grid, isRedrawn }) =>
-  grid || (rings[0].length > 0 && !isRedrawn) ? 'palms' : 'boundary';
+/** What any edit or change of step lets go of. */
+const AT_REST = { refusal: null, chosenIds: [], corner: null, carried: null };
 
 export const startEditor = ({ plan, spacingText }) => ({
+  ...AT_REST,
   history: startHistory(plan),
-  step: stepFor(plan),
+  step: plan.step,
   spacingText,
-  refusal: null,
-  markedIndex: null,
+  /** 'add' while taps add palms, or 'spacing' while a grid's spacing is being changed. */
+  mode: null,
+  /** The grid being fitted and the place that it turns about: `{ id, position }`. */
+  pivot: null,
 });
 
-function edit(state, plan, rest) {
-  const history = record(state.history, plan);
-  return { ...state, history, refusal: null, markedIndex: null, ...rest };
+function edit(state, action, site) {
+  try {
+    const present = { ...catchUp(state.history.present, site), step: state.step };
+    const { plan, ...rest } = EDITS[action.type](present, action, site);
+    return { ...state, ...AT_REST, history: record(state.history, plan), step: plan.step, ...rest };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { ...state, carried: null, refusal: error };
+  }
 }
 
 /** Undo and redo turn to the step where their effect can be seen. */
-function travel(state, history) {
-  const [from, to] = [state.history.present, history.present];
-  const movesOnly = from.rings === to.rings && from.grid === to.grid;
-  if (from === to) return state;
-  if (movesOnly) return { ...state, history, refusal: null, step: 'palms' };
-  return { ...state, history, refusal: null, step: stepFor(to), markedIndex: null };
+function travel(state, history, { step }) {
+  if (history === state.history) return state;
+  return {
+    ...state,
+    ...AT_REST,
+    history,
+    mode: null,
+    step: history.present.sketch ? history.present.step : step,
+  };
 }
 
-const placeCorner = (state, plan, { corner, position }) =>
-  edit(state, withRings(plan, withCornerAt(plan.rings, corner, position)));
-
 const ACTIONS = {
-  addCorner(state, plan, { position }) {
-    if (plan.rings.flat().length >= MAX_CORNERS) {
-      return { ...state, refusal: { code: 'too-many-corners' } };
-    }
-    return placeCorner(state, plan, { corner: { ring: 0, index: plan.rings[0].length }, position });
+  undo: (state) => travel(state, undo(state.history), state.history.present),
+  redo: (state) => travel(state, redo(state.history), redo(state.history).present),
+  chooseStep(state, { step }) {
+    const { flaw } = state.history.present;
+    if (flaw && step !== 'boundary') return { ...state, refusal: flaw };
+    return { ...state, ...AT_REST, step, mode: null };
   },
-  moveCorner: placeCorner,
-  layGrid: (state, plan, { grid }) => edit(state, withGrid(plan, grid), { step: 'palms' }),
-  movePalm: (state, plan, { palm, index, position }) =>
-    edit(state, withPalmAt(plan, palm, position), { markedIndex: index }),
-  startOver: (state, _, { plan }) => edit(state, plan, { step: stepFor(plan) }),
-  undo: (state) => travel(state, undo(state.history)),
-  redo: (state) => travel(state, redo(state.history)),
-
-  typeSpacing: (state, _, { text }) => ({ ...state, spacingText: text, refusal: null }),
-  chooseStep: (state, _, { step }) => ({ ...state, step, refusal: null, markedIndex: null }),
-  markPalm: (state, _, { index }) => ({ ...state, markedIndex: index, refusal: null }),
-  refuse: (state, _, { refusal }) => ({ ...state, refusal }),
+  /** Sets what is chosen, typed or carried. None of that is part of the plan. */
+  choose: (state, { choice }) => ({ ...state, refusal: null, ...choice }),
 };
 
-export const reduceEditor = (state, action) =>
-  ACTIONS[action.type](state, state.history.present, action);
+/** An action carries the `site`, `{ farm, grove }`, as it is at that moment. */
+export const reduceEditor = (state, { site, ...action }) =>
+  action.type in EDITS ? edit(state, action, site) : ACTIONS[action.type](state, action);
