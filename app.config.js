@@ -30,6 +30,13 @@ export default {
       'expo-location',
       { locationWhenInUsePermission: 'Sinwan shows where you stand on your farm.' },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Sinwan takes photos of palms, dates, receipts and documents.',
+        photosPermission: 'Sinwan attaches the photos that you choose.',
+      },
+    ],
     [file('plugins/withStorageSize.cjs'), 200],
   ],
 };

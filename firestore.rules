@@ -19,6 +19,11 @@ service cloud.firestore {
         && data.items.size() <= 300000;
     }
 
+    function rolesFor(feedId) {
+      let limited = {'farm': ['owner', 'supervisor'], 'books': ['owner']};
+      return limited.get(feedId.split('-')[0], ['owner', 'supervisor', 'worker']);
+    }
+
     // A claim can be an hour stale, so the feed's own list of readers has the last word.
     function readsFeed(feedId) {
       let head = get(/databases/$(database)/documents/feeds/$(feedId)).data;
@@ -36,7 +41,7 @@ service cloud.firestore {
     }
 
     match /feeds/{feedId}/{entity}/{id} {
-      allow read: if hasRole(['owner', 'supervisor']) && readsFeed(feedId);
+      allow read: if hasRole(rolesFor(feedId)) && readsFeed(feedId);
     }
   }
 }

@@ -4,12 +4,16 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import pWaitFor from 'p-wait-for';
 import { startInbox } from './inbox/startInbox.js';
+import { startMediaServer } from './media/startMediaServer.js';
+import { addSampleData, sampleAddress } from './sample/addSampleData.js';
 import { DEV_PORT, LOOPBACK, portsFrom, urlOf } from './stack/addresses.js';
 import { CommandError, launch, onStop, runCommand } from './stack/command.js';
 import { startEmulators } from './stack/emulators.js';
 import { inProject } from './stack/paths.js';
 import { findBusyPort } from './stack/prerequisites.js';
 import { reloadFunctionsOnChange } from './stack/reloadFunctions.js';
+import { runSchedule } from './stack/runSchedule.js';
+import { serverServices } from './stack/serverServices.js';
 
 const OPTIONS = { port: { type: 'string', default: String(DEV_PORT) }, lan: { type: 'boolean' } };
 
@@ -60,6 +64,7 @@ function printAddresses(ports, lan) {
     `  Inbox      ${urlOf(ports.inbox)}`,
     `  Emulators  Auth :${ports.auth}, Firestore :${ports.firestore}, Functions :${ports.functions}`,
     '\nSign in with any e-mail address or phone number: its code arrives in the inbox.',
+    `Sample farms: ${['owner', 'supervisor', 'worker'].map((role) => sampleAddress(role)).join(', ')}`,
     'Ctrl-C saves the data and stops everything.\n',
   ];
   console.log(lines.join('\n'));
@@ -71,12 +76,17 @@ await runCommand(async () => {
 
   console.log('Starting the emulators and the app…');
   await mkdir(inProject('.data'), { recursive: true });
+  const host = lan ? '0.0.0.0' : LOOPBACK;
   await startInbox(ports);
+  await startMediaServer({ port: ports.media, host, folder: inProject('.data/photos') });
   const emulators = await startEmulators({
     ports,
-    host: lan ? '0.0.0.0' : LOOPBACK,
+    host,
     dataFolder: inProject('.data/emulators'),
   });
+  const services = serverServices(ports);
+  await addSampleData(services);
+  runSchedule(services);
   const app = await startApp(ports, lan);
   onStop(() => console.log('\nSaving to .data/ and stopping…'));
   reloadFunctionsOnChange();

@@ -15,3 +15,6 @@ export const MAX_CHANGE_CHARACTERS = 250000;
 
 /** One write is one stored value, and Android cannot read a value of more than about 2 MB. */
 export const MAX_WRITE_CHARACTERS = 900000;
+
+/** A photo travels as a data URI. */
+export const MAX_PHOTO_CHARACTERS = 390000;

@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { dateOf, dayOf } from './days.js';
 
@@ -8,6 +9,8 @@ export const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' };
 export const yearOf = (day) => Number(day.slice(0, 4));
 
 export const monthOf = (day) => day.slice(0, 7);
+
+export const addMonthsTo = (month, months) => monthOf(dayOf(addMonths(dateOf(month), months)));
 
 export const wholeYear = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 

@@ -13,10 +13,11 @@ setLocale({
     notNull: () => ({ code: 'required' }),
     oneOf: () => ({ code: 'required' }),
   },
-  string: { max: ({ max }) => ({ code: 'tooLong', max }) },
+  string: { matches: () => ({ code: 'required' }), max: ({ max }) => ({ code: 'tooLong', max }) },
   number: {
     min: ({ min }) => ({ code: 'tooSmall', min }),
     max: ({ max }) => ({ code: 'tooBig', max }),
+    positive: () => ({ code: 'notPositive' }),
     integer: () => ({ code: 'notWhole' }),
   },
 });
@@ -42,15 +43,28 @@ export const numberSchema = number().transform(castTypedNumber).typeError(whyNot
 export const amountSchema = numberSchema.min(0).max(MAX_AMOUNT);
 export const nameSchema = string().trim().max(MAX_NAME_LENGTH);
 export const noteSchema = string().trim().max(MAX_NOTE_LENGTH);
+export const currencySchema = string().matches(/^[A-Z]{3}$/);
+export const monthSchema = string()
+  .required()
+  .matches(/^\d{4}-(0[1-9]|1[0-2])$/);
+/** A path that MediaStore gave, or null. */
+export const photoSchema = string().max(500).nullable().defined();
 
 /** For bulky values, which a plain function checks many times faster than a nested schema. */
 export const satisfying = (isValid) => mixed().test({ skipAbsent: true, test: (v) => isValid(v) });
-export const daySchema = satisfying((day) => typeof day === 'string' && isDay(day));
+export const daySchema = satisfying((day) => typeof day === 'string' && isDay(day)).transform(
+  (day) => day || null,
+);
 
 export const pastDaySchema = (today) =>
-  daySchema
-    .required()
-    .test({ test: (day) => !(day > today), message: () => ({ code: 'futureDay' }) });
+  withRule(daySchema.required(), (day) => day > today && 'futureDay');
+
+/** Adds a rule to a form's schema. `findProblem(value, otherValues)` gives a problem's code, if any. */
+export const withRule = (schema, findProblem) =>
+  schema.test((value, { parent, createError }) => {
+    const code = findProblem(value, parent);
+    return !code || createError({ message: () => ({ code }) });
+  });
 
 export const exactly = (shape) => object(shape).noUnknown().required();
 export const passes = (schema, value) => schema.isValidSync(value, { strict: true });

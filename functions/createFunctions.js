@@ -2,12 +2,18 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { forSignedIn } from './forSignedIn.js';
+import { markOverdueTasks } from './scheduled/markOverdueTasks.js';
+import { warnOfExpiringDocuments } from './scheduled/warnOfExpiringDocuments.js';
 import { requestSignInCode } from './signIn/requestSignInCode.js';
 import { verifySignInCode } from './signIn/verifySignInCode.js';
 import { applyOutbox } from './sync/applyOutbox.js';
+import { answerInvitation, inviteMember } from './team/invitations.js';
+import { refreshRole } from './team/refreshRole.js';
 
 /**
- * Builds the callables around the services that an entry point hands in:
+ * Builds the functions around the services that an entry point hands in:
  *
  * - `mailer`: `{ send({ to, subject, text }) }`
  * - `sms`: `{ send({ to, text }) }`
@@ -22,9 +28,22 @@ export function createFunctions({ mailer, sms, clock, senderSecrets = [] }) {
   const callable = (handler, options = {}) =>
     onCall(options, (request) => handler(services, request));
 
+  const scheduled = (handler, options) =>
+    onSchedule({ timeoutSeconds: 540, ...options }, () => handler(services));
+  const sends = { secrets: senderSecrets };
+
   return {
-    requestSignInCode: callable(requestSignInCode, { secrets: senderSecrets }),
+    requestSignInCode: callable(requestSignInCode, sends),
     verifySignInCode: callable(verifySignInCode),
-    applyOutbox: callable(applyOutbox),
+    applyOutbox: callable(forSignedIn(applyOutbox)),
+    inviteMember: callable(forSignedIn(inviteMember), sends),
+    answerInvitation: callable(forSignedIn(answerInvitation)),
+    refreshRole: callable(forSignedIn(refreshRole)),
+    markOverdueTasks: scheduled(markOverdueTasks, { schedule: '5 * * * *' }),
+    warnOfExpiringDocuments: scheduled(warnOfExpiringDocuments, {
+      schedule: '0 6 * * *',
+      timeZone: 'UTC',
+      ...sends,
+    }),
   };
 }

@@ -1,7 +1,16 @@
 import { createFunctions } from './createFunctions.js';
 import { mailerFromSettings } from './services/smtpMailer.js';
 
-export const { requestSignInCode, verifySignInCode, applyOutbox } = createFunctions({
+export const {
+  requestSignInCode,
+  verifySignInCode,
+  applyOutbox,
+  inviteMember,
+  answerInvitation,
+  refreshRole,
+  markOverdueTasks,
+  warnOfExpiringDocuments,
+} = createFunctions({
   mailer: mailerFromSettings(process.env),
   clock: { now: Date.now },
   senderSecrets: ['SMTP_PASSWORD'],

@@ -13,6 +13,7 @@ const LISTENERS = [
   'auth',
   'firestore',
   'functions',
+  'media',
   'websocket',
   'hub',
   'eventarc',

@@ -41,7 +41,8 @@ export function launch(program, args, options) {
   return child;
 }
 
-export const listen = (server, port) => once(server.listen(port, LOOPBACK), 'listening');
+export const listen = (server, port, host = LOOPBACK) =>
+  once(server.listen(port, host), 'listening');
 
 function report(error) {
   console.error(

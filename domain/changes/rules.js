@@ -1,8 +1,8 @@
 import { string } from 'yup';
-import { farmFeed } from '../feeds.js';
+import { holderOf } from '../feeds.js';
 import { MAX_CHANGE_CHARACTERS } from '../limits.js';
 import { ENTITIES } from '../records/entities.js';
-import { exactly, ID_PATTERN, passes } from '../schemas.js';
+import { exactly, passes } from '../schemas.js';
 
 // A change is `{ feedId, entity, op, id, … }` and touches one record. The phone and the server both
 // ask these three functions whether it is valid, who may make it, and what it does.
@@ -10,7 +10,7 @@ import { exactly, ID_PATTERN, passes } from '../schemas.js';
 const ADDRESS = {
   feedId: string()
     .required()
-    .matches(new RegExp(`^${farmFeed(ID_PATTERN)}$`)),
+    .matches(/^[a-z]+-[0-9A-Za-z]{16,128}$/),
   entity: string(),
   op: string(),
 };
@@ -24,12 +24,17 @@ const SCHEMAS = new Map(
   ),
 );
 
+function isInItsFeed({ feedId, entity, id }) {
+  const { feedOf, holdsFeed } = ENTITIES[entity];
+  return feedId === feedOf(holdsFeed ? id : holderOf(feedId));
+}
+
 export function isValidChange(change) {
   try {
     return (
       JSON.stringify(change).length <= MAX_CHANGE_CHARACTERS &&
       passes(SCHEMAS.get(`${change.entity}.${change.op}`), change) &&
-      (change.entity !== 'farms' || change.feedId === farmFeed(change.id))
+      isInItsFeed(change)
     );
   } catch {
     // What cannot even be read, such as an unknown kind or a broken column, is not valid.
@@ -37,11 +42,10 @@ export function isValidChange(change) {
   }
 }
 
-/** For someone who is already known to belong to the change's farm. */
-export function mayMakeChange({ uid, role }, change, record) {
-  if (role === 'supervisor') return ENTITIES[change.entity].supervisorMay(change, record, uid);
-  return role === 'owner';
-}
+/** For someone who is already known to read the change's feed. */
+export const mayMakeChange = (author, change, record) =>
+  author.role === 'owner' ||
+  Boolean(ENTITIES[change.entity].may[author.role]?.(change, record, author));
 
 /**
  * The record after a change. Deletes win, a repeated create changes nothing, and nothing else

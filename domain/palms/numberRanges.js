@@ -16,6 +16,9 @@ function readList(text) {
   return mergeRanges(matches.map(toRange));
 }
 
+/** Nobody lists a palm as "000", or means 200 down to 1 in "1,200-1,205". */
+const isPlainlyGrouped = (text) => /\d,0\d\d|\d,\d{3}-\d\d?,\d{3}/.test(text);
+
 /**
  * Reads "1-5، ٤-٨, 12" as `{ ranges }`, or gives a `{ problem }`. "1,250" is a list, unless the farm
  * has numbers as high as 1250: then it could be either, and is queried.
@@ -26,7 +29,7 @@ export function parseNumberRanges(text, topNumber) {
     .replace(/٬/g, '')
     .replace(/،/g, ',')
     .replace(THROUGH, '-');
-  const asList = /\d,0\d\d/.test(plain) ? null : readList(plain);
+  const asList = isPlainlyGrouped(plain) ? null : readList(plain);
   const ungrouped = plain.replace(THOUSANDS_COMMA, '$1$2');
   const asThousands = ungrouped === plain ? null : readList(ungrouped);
 

@@ -41,6 +41,8 @@ export const unitePalmSets = (a, b) =>
 export const subtractPalmSets = (set, cut) =>
   mapPlantings(set, (ranges, id) => subtractRanges(ranges, cut[id] ?? []));
 
+export const intersectPalmSets = (a, b) => subtractPalmSets(a, subtractPalmSets(a, b));
+
 /** `[[blockId, ranges of slots], …]` for the blocks that hold the set. */
 export function slotsByBlock(set) {
   const blocks = {};

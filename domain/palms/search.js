@@ -1,10 +1,13 @@
 import { rangesInclude } from '../ranges.js';
 import { HEALTH_STATES } from '../records/palmFields.js';
-import { foldName } from '../text.js';
+import { foldName, toPlainText } from '../text.js';
 import { matchVariety, spellingsOf } from '../varieties.js';
 import { countByVariety, nextPalmNumber } from './grove.js';
 import { parseNumberRanges } from './numberRanges.js';
 import { scanPalms } from './scan.js';
+
+// A run of numbers is one phrase, and so is each other word.
+const PHRASES = /\d[^\p{L}]*|\p{L}[\p{L}\p{M}-]*/gu;
 
 const among = (values) => (value) => values.includes(value);
 
@@ -38,9 +41,6 @@ export function searchPalms(grove, query, labels) {
   const whole = testsFor(grove, query, labels);
   const parts = whole
     ? [whole]
-    : query
-        .trim()
-        .split(/\s+/)
-        .map((word) => testsFor(grove, word, labels));
+    : (toPlainText(query).match(PHRASES) ?? ['']).map((word) => testsFor(grove, word, labels));
   return parts.includes(null) ? [] : scanPalms(grove, Object.assign({}, ...parts));
 }

@@ -1,5 +1,6 @@
 import { mixed } from 'yup';
 import { rangesInclude, rangesOf, subtractRanges } from '../ranges.js';
+import { withRule } from '../schemas.js';
 import { isVariety, nextPalmNumber } from './grove.js';
 import { numbersOf, parseNumberRanges, writeRanges } from './numberRanges.js';
 import { countPalmSet } from './palmSet.js';
@@ -8,6 +9,8 @@ import { palmSetOfHits, scanPalms } from './scan.js';
 // A selection is `{ by: 'numbers', text }`, `{ by: 'variety', variety }` or `{ by: 'all' }`.
 
 export const byNumbers = (text = '') => ({ by: 'numbers', text });
+
+export const isBlank = ({ by, text }) => by === 'numbers' && text.trim() === '';
 
 /** Shows as numbers, but means exactly these palms, whatever becomes of their numbers. */
 export const selectionOf = (grove, palms) => ({
@@ -48,7 +51,4 @@ export function selectPalms(grove, selection) {
 }
 
 export const selectionSchema = (grove) =>
-  mixed().test((selection, { createError }) => {
-    const { problem } = selectPalms(grove, selection);
-    return !problem || createError({ message: () => ({ code: problem }) });
-  });
+  withRule(mixed(), (selection) => selectPalms(grove, selection).problem);

@@ -1,15 +1,36 @@
 import { farms } from './farms.js';
+import { documents, leave, members, payItems } from './members.js';
 import { palms } from './palms.js';
+import { assignments, colleagues, tasks } from './tasks.js';
 import { workEntries } from './workEntries.js';
+
+const KINDS = {
+  farms,
+  palms,
+  workEntries,
+  tasks,
+  colleagues,
+  members,
+  payItems,
+  documents,
+  leave,
+  assignments,
+};
+
+const USUAL = { may: {}, holdsFeed: false, staffOnly: false, nestedFields: [], pageSize: 300 };
 
 /**
  * Every kind of record, by the name of its collection:
+ * - `feedOf(holderId)`: the feed that it lives in; one that `holdsFeed` starts and ends that feed
  * - `operations`: the `shape` of each change to it, and what it does (`apply`)
- * - `supervisorMay(change, record, uid)`: an owner may make any change to their own farm
+ * - `may[role](change, record, author)`: what staff may do; an owner may do anything in their feeds
+ * - `staffOnly`: a copy, which the owner's phone does not pull
  * - `nestedFields`: stored as JSON text, because Firestore refuses an array inside an array
  * - `pageSize`: how many records a pull asks for at once
  */
-export const ENTITIES = { farms, palms, workEntries };
+export const ENTITIES = Object.fromEntries(
+  Object.entries(KINDS).map(([name, kind]) => [name, { ...USUAL, ...kind }]),
+);
 
 function convertNested(entity, source, convert) {
   const present = ENTITIES[entity].nestedFields.filter((field) => field in source);

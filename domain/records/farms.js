@@ -1,6 +1,7 @@
 import { string } from 'yup';
+import { farmFeed } from '../feeds.js';
 import { MAX_CORNERS, SPACING_M } from '../limits.js';
-import { amountSchema, nameSchema, numberSchema, satisfying } from '../schemas.js';
+import { amountSchema, currencySchema, nameSchema, numberSchema, satisfying } from '../schemas.js';
 import { isPosition } from './palmFields.js';
 import { plainOperations } from './plainRecord.js';
 
@@ -29,10 +30,7 @@ export const FARM_FIELDS = {
   name: nameSchema.required(),
   boundary: satisfying(isPolygon).nullable().defined(),
   spacingM: numberSchema.min(SPACING_M.min).max(SPACING_M.max).nullable().defined(),
-  currency: string()
-    .matches(/^[A-Z]{3}$/)
-    .nullable()
-    .defined(),
+  currency: currencySchema.nullable().defined(),
   region: string().oneOf(REGIONS).nullable().defined(),
   palmValue: amountSchema.nullable().defined(),
   soilType: string().oneOf(SOIL_TYPES).defined(),
@@ -40,8 +38,9 @@ export const FARM_FIELDS = {
 };
 
 export const farms = {
+  feedOf: farmFeed,
+  holdsFeed: true,
   operations: plainOperations({ editable: FARM_FIELDS }),
-  supervisorMay: () => false,
+
   nestedFields: ['boundary'],
-  pageSize: 10,
 };

@@ -1,8 +1,10 @@
 import { number } from 'yup';
+import { farmFeed } from '../feeds.js';
 import { memoize } from '../memoize.js';
 import { parsePalmId } from '../palms/ids.js';
 import {
   countPalmSet,
+  intersectPalmSets,
   isPalmSet,
   palmSetHas,
   subtractPalmSets,
@@ -11,10 +13,10 @@ import {
 import { idSchema, satisfying } from '../schemas.js';
 import { plainOperations, tombstoneOf } from './plainRecord.js';
 
-// A shared record keeps the `palms` that it was recorded on, unchanged, and a `detached` set that only
-// grows. So removals made on different phones all hold, in whatever order they arrive.
+// A shared record keeps two sets that only grow: the `palms` that it was recorded on, and those
+// `detached` since. So removals made on different phones all hold, in whatever order they arrive.
 
-const palmSetSchema = satisfying(isPalmSet).required();
+export const palmSetSchema = satisfying(isPalmSet).required();
 
 /** The palms that still have the record. */
 export const palmsOf = memoize(({ palms, detached = {} }) => subtractPalmSets(palms, detached));
@@ -34,12 +36,12 @@ export function newestFirst(records) {
 }
 
 function detach(record, { palms }) {
-  const held = subtractPalmSets(palms, subtractPalmSets(palms, record.palms));
+  const held = intersectPalmSets(palms, record.palms);
   const rest = { ...record, detached: unitePalmSets(record.detached ?? {}, held) };
   return countPalmsOf(rest) > 0 ? rest : tombstoneOf(record);
 }
 
-export const isOwnRecord = ({ op }, record, uid) => op === 'create' || record?.byUserId === uid;
+export const isOwnRecord = ({ op }, record, { uid }) => op === 'create' || record?.byUserId === uid;
 
 /** An entity whose records are logged on a set of palms, and are their author's or the owner's to change. */
 export function sharedEntity({ editable, fixed }) {
@@ -52,13 +54,13 @@ export function sharedEntity({ editable, fixed }) {
     byName: context.author.name ?? null,
   });
   return {
+    feedOf: farmFeed,
     operations: {
       ...plain,
       create: { ...plain.create, apply: createSigned },
       detach: { shape: { id: idSchema, palms: palmSetSchema }, apply: detach },
     },
-    supervisorMay: isOwnRecord,
+    may: { supervisor: isOwnRecord },
     nestedFields: ['palms', 'detached'],
-    pageSize: 300,
   };
 }

@@ -1,6 +1,7 @@
 import { memoize } from '../memoize.js';
-import { daySchema, nameSchema, noteSchema, pastDaySchema } from '../schemas.js';
-import { sharedEntity } from './sharedRecord.js';
+import { unitePalmSets } from '../palms/palmSet.js';
+import { daySchema, idSchema, nameSchema, noteSchema, pastDaySchema } from '../schemas.js';
+import { palmSetSchema, sharedEntity } from './sharedRecord.js';
 
 /** The everyday jobs, and then the year's in their order. A type may also be the user's own words. */
 export const WORK_TYPES = [
@@ -35,4 +36,12 @@ export const workInputs = (today) => ({ ...WORK_FIELDS, date: pastDaySchema(toda
 
 export const typesUsed = memoize((entries) => [...new Set(entries.map((entry) => entry.type))]);
 
-export const workEntries = sharedEntity({ editable: WORK_FIELDS });
+const shared = sharedEntity({ editable: WORK_FIELDS });
+
+/** Adds palms that were left out. One that was deleted from the entry stays deleted. */
+const attach = {
+  shape: { id: idSchema, palms: palmSetSchema },
+  apply: (entry, { palms }) => ({ ...entry, palms: unitePalmSets(entry.palms, palms) }),
+};
+
+export const workEntries = { ...shared, operations: { ...shared.operations, attach } };

@@ -1,4 +1,6 @@
 import { startTrial } from '../../domain/subscription.js';
+import { waitingInvitations } from '../team/invitations.js';
+import { refreshRole } from '../team/refreshRole.js';
 
 const ALREADY_EXISTS = ['auth/email-already-exists', 'auth/phone-number-already-exists'];
 
@@ -24,20 +26,22 @@ async function findOrCreateUser(auth, { kind, value }) {
  * first sign-in that stopped halfway is finished by the next, and nothing is ever reset.
  */
 export async function openAccount({ auth, db, clock }, address, language) {
-  const { uid, customClaims: claims } = await findOrCreateUser(auth, address);
+  const { uid } = await findOrCreateUser(auth, address);
   const ref = db.doc(`users/${uid}`);
 
-  const role = await db.runTransaction(async (transaction) => {
-    const profile = await transaction.get(ref);
-    const role = claims?.role ?? profile.get('role') ?? 'owner';
-    if (!profile.exists) {
-      const subscription = startTrial(clock.now());
-      transaction.create(ref, { role, address: address.value, language, subscription, feeds: {} });
-    }
-    return role;
+  await db.runTransaction(async (transaction) => {
+    const [profile, waiting] = await transaction.getAll(ref, waitingInvitations(db, address.value));
+    if (profile.exists) return;
+    transaction.delete(waiting.ref).create(ref, {
+      role: 'owner',
+      address: address.value,
+      language,
+      subscription: startTrial(clock.now()),
+      invitations: waiting.get('invitations') ?? [],
+      feeds: {},
+    });
   });
 
-  // On the user and not in the custom token, where a role would outlive a demotion.
-  if (!claims?.role) await auth.setCustomUserClaims(uid, { ...claims, role });
+  const { role } = await refreshRole({ db, auth }, uid);
   return { uid, role, address: address.value };
 }

@@ -1,40 +1,39 @@
 import { applyChange, mayMakeChange } from '../../domain/changes/rules.js';
-import { latestRevision, PATH } from '../../domain/feeds.js';
-import { fromDocument, toDocument } from '../../domain/records/entities.js';
+import { PATH } from '../../domain/feeds.js';
 import { Refusal } from '../../domain/refusal.js';
 import { coversEntry } from '../../domain/subscription.js';
-import { advanceHead, newHead, publishHead } from './feedHead.js';
+import { CONSEQUENCES } from './consequences.js';
+import { openHead } from './openHead.js';
+import { recountPalms } from './palmCount.js';
+import { readHead, readRecord, writeRecord } from './records.js';
 
-const isFarmOp = (change, op) => change.entity === 'farms' && change.op === op;
-
-function openHead(workspace, change, { uid }) {
-  const head = workspace.get(PATH.feed(change.feedId));
-  if (!head && isFarmOp(change, 'create')) return newHead(uid);
-  if (!head) throw new Refusal('missing');
-  if (!head.readers.includes(uid)) throw new Refusal('noAccess');
-  if (head.deleted && !isFarmOp(change, 'delete')) throw new Refusal('farmDeleted');
-  return head;
-}
-
-/** Applies one valid change to the workspace, or throws and leaves the workspace as it was. */
-export function admitChange(workspace, change, { author, madeAt, stamp, now }) {
-  const head = openHead(workspace, change, author);
-  const stored = workspace.get(PATH.record(change));
-  const before = stored && fromDocument(change.entity, stored);
-  if (head.deleted || before?.deleted) return;
-
-  if (!before && change.op !== 'create') throw new Refusal('missing');
-  if (!mayMakeChange(author, change, before)) throw new Refusal('notAllowed');
-  const { subscription } = workspace.get(PATH.user(head.ownerId));
-  if (!coversEntry(subscription, madeAt, now)) throw new Refusal('subscriptionLapsed');
-
+async function store(workspace, head, change, { author, stamp, madeAt }) {
+  const before = await readRecord(workspace, change);
   const after = applyChange(before, change, { author, stamp });
   if (after === before) return;
-  const nextHead = advanceHead(head, change, before, after);
-  workspace.put(PATH.record(change), {
-    ...toDocument(change.entity, after),
-    updatedAt: Math.max(madeAt, before?.updatedAt ?? 0),
-    revision: latestRevision(nextHead.revisions),
-  });
-  publishHead(workspace, change.feedId, nextHead);
+
+  const { check, follow } = CONSEQUENCES[change.entity] ?? {};
+  const event = { change, head, before, after };
+  await check?.(workspace, event);
+  const counts = recountPalms(head, change, before, after);
+  const updatedAt = Math.max(madeAt, before?.updatedAt ?? 0);
+  await writeRecord(workspace, change, { ...after, updatedAt }, { ...head, ...counts });
+  await follow?.(workspace, event);
+}
+
+/** Applies one valid change to the workspace, or refuses it and leaves the workspace as it was. */
+export async function admitChange(workspace, change, context) {
+  const head = await openHead(workspace, change, context.author);
+  const record = await readRecord(workspace, change);
+  if (head.deleted || record?.deleted) return;
+
+  if (!record && change.op !== 'create') throw new Refusal('missing');
+  if (!mayMakeChange(context.author, change, record)) throw new Refusal('notAllowed');
+  const { subscription } = await workspace.get(PATH.user(head.ownerId));
+  if (!coversEntry(subscription, context.madeAt, workspace.now))
+    throw new Refusal('subscriptionLapsed');
+
+  const ruling = CONSEQUENCES[change.entity]?.redirect?.(change, record);
+  if (ruling) await store(workspace, await readHead(workspace, ruling.feedId), ruling, context);
+  else await store(workspace, head, change, context);
 }

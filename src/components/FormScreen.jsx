@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useAction } from '../hooks/useAction.js';
+import { useUndoable } from '../hooks/useUndoable.js';
 import { useWords } from '../hooks/useWords.js';
 import Banner from './Banner';
 import Button from './Button';
@@ -10,31 +12,43 @@ const GOING_BACK = ['GO_BACK', 'POP'];
 
 /**
  * The screen around a `useForm`: a pinned save button, and a question before typing is thrown away.
- * Once the form is saved it goes back, or calls `onSaved`.
+ * Once the form is saved it goes back, or calls `onSaved`. Given the changes of its record's
+ * `deletion`, it ends with a Delete that can be undone.
  */
-export default function FormScreen({ form, saveLabel, onSaved, children, ...screen }) {
+export default function FormScreen({ form, saveLabel, onSaved, deletion, children, ...screen }) {
   const { t } = useWords();
   const navigation = useNavigation();
+  const { writeHeld } = useUndoable();
   const [leaving, setLeaving] = useState(null);
+  const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { once: true });
+  const finished = form.saved || deleting.done;
 
-  usePreventRemove(form.dirty && !form.saved, ({ data: { action } }) =>
+  usePreventRemove(form.dirty && !finished, ({ data: { action } }) =>
     GOING_BACK.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
   );
 
   const leave = useEffectEvent(() => (onSaved ?? navigation.goBack)());
   useEffect(() => {
-    if (form.saved) leave();
-  }, [form.saved]);
+    if (finished) leave();
+  }, [finished]);
 
   const footer = (
     <>
-      <Banner message={form.problem} />
+      <Banner message={deleting.problem ?? form.problem} />
       <Button label={saveLabel ?? t('common.save')} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (
     <Screen footer={footer} {...screen}>
       {children}
+      {deletion && (
+        <Button
+          kind="plainDanger"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={deleting.run}
+        />
+      )}
       {leaving && (
         <ConfirmSheet
           title={t('common.unsavedTitle')}

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   parted: { borderTopWidth: 1, borderColor: COLOR.hairline },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { foldName } from '../../domain/text.js';
 import PickerField from './PickerField';
 import TextField from './TextField';
 
@@ -14,11 +15,20 @@ export default function OpenPickerField({
   own,
   ...picker
 }) {
-  const [typing, setTyping] = useState(() => !options.some((option) => option.value === value));
+  const [typed, setTyped] = useState(
+    options.some((option) => option.value === value) ? null : value,
+  );
+  const typing = typed !== null;
 
   function choose(chosen) {
-    setTyping(chosen === OWN_WORDS);
+    setTyped(chosen === OWN_WORDS ? '' : null);
     onChange(chosen === OWN_WORDS ? '' : chosen);
+  }
+
+  function type(text) {
+    setTyped(text);
+    const same = options.find(({ label }) => foldName(label) === foldName(text));
+    onChange(same?.value ?? text);
   }
 
   const [first, ...rest] = options;
@@ -31,7 +41,7 @@ export default function OpenPickerField({
         onChange={choose}
         {...picker}
       />
-      {typing && <TextField value={value} error={error} onChange={onChange} {...own} />}
+      {typing && <TextField value={typed} error={error} onChange={type} {...own} />}
     </>
   );
 }

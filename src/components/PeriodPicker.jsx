@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { ALL_TIME, monthOf, wholeMonth, wholeYear, yearOf } from '../../domain/periods.js';
 import { useToday } from '../hooks/useToday.js';
 import { useWords } from '../hooks/useWords.js';
 import Chips from './Chips';
 import DateField from './DateField';
-import Row from './Row';
+import Pair from './Pair';
 
 /** Chooses `{ from, to }`: a usual period, or any two days. Moving one end past the other takes it along. */
 export default function PeriodPicker({ value, onChange, allTime }) {
@@ -37,20 +36,11 @@ export default function PeriodPicker({ value, onChange, allTime }) {
     <>
       <Chips label={t('common.period')} options={options} value={chosen} onChange={choose} />
       {chosen === 'custom' && (
-        <Row align="flex-start">
-          <DateField
-            label={t('common.from')}
-            value={value.from}
-            onChange={setFrom}
-            style={styles.end}
-          />
-          <DateField label={t('common.to')} value={value.to} onChange={setTo} style={styles.end} />
-        </Row>
+        <Pair>
+          <DateField label={t('common.from')} value={value.from} onChange={setFrom} />
+          <DateField label={t('common.to')} value={value.to} onChange={setTo} />
+        </Pair>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  end: { flex: 1 },
-});

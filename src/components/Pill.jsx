@@ -9,7 +9,7 @@ export default function Pill({ label, icon, tone = 'brand' }) {
   return (
     <Row gap={SPACE.xs} style={[styles.pill, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
-      <AppText variant="tag" color={ink}>
+      <AppText variant="tag" color={ink} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -17,5 +17,6 @@ export default function Pill({ label, icon, tone = 'brand' }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: 28, paddingHorizontal: 10, borderRadius: RADIUS.round },
+  label: { flexShrink: 1 },
+  pill: { maxWidth: '100%', minHeight: 28, paddingHorizontal: 10, borderRadius: RADIUS.round },
 });

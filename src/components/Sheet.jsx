@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR, PHONE_WIDTH, RADIUS, SPACE } from '../constants/theme.js';
@@ -7,16 +8,22 @@ import IconButton from './IconButton';
 import Mirrored from './Mirrored';
 import Row from './Row';
 import TapGuard from './TapGuard';
+import { takeOverToasts } from './toast.js';
+import Toasts from './Toasts';
 
 /** A bottom sheet, open for as long as it is rendered. Its `footer` stays pinned. */
 export default function Sheet({ title, subtitle, onClose, footer, children }) {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => takeOverToasts(), []);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Mirrored>
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={styles.toasts}>
+            <Toasts />
+          </View>
           <View style={[styles.sheet, { paddingBottom: bottom + SPACE.md }]}>
             <Row gap={0} align="flex-start" style={styles.head}>
               <View style={styles.titles}>
@@ -46,7 +53,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     backgroundColor: COLOR.backdrop,
   },
+  toasts: { width: '100%', maxWidth: PHONE_WIDTH, paddingBottom: SPACE.sm },
   sheet: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: PHONE_WIDTH,
     maxHeight: '90%',

@@ -1,33 +1,60 @@
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
-const LIFE_MS = { notice: 4000, offer: 10_000 };
+const NOTICE_MS = 4000;
+const UNDO_MS = 10_000;
+const MOST_OFFERS = 3;
 
-// A notice and an offer of Undo show together, so that a notice never cuts an Undo short.
-const showing = { notice: null, offer: null };
+/** The toasts on show, oldest first, and how many sheets are open over the screen. */
+export const useToasts = create(() => ({ toasts: [], sheets: 0 }));
 
-function put(place, toast) {
-  const ending = showing[place];
-  clearTimeout(ending?.timer);
-  showing[place] = toast && { ...toast, timer: setTimeout(put, LIFE_MS[place], place, null) };
-  if (showing.notice || showing.offer) Toast.show({ props: { ...showing } });
-  else Toast.hide();
-  ending?.onEnd?.();
+const showing = () => useToasts.getState().toasts;
+
+function end(toast) {
+  clearTimeout(toast.timer);
+  useToasts.setState({ toasts: showing().filter((other) => other !== toast) });
+  toast.onEnd?.();
+}
+
+function add(toast, lifeMs, replaced) {
+  replaced.forEach(end);
+  toast.timer = setTimeout(end, lifeMs, toast);
+  useToasts.setState({ toasts: [...showing(), toast] });
 }
 
 /** A passing word on what just happened. */
-export const showToast = (message, icon = 'checkmark-circle') => put('notice', { message, icon });
-
-/** Offers Undo for 10 s, or until the next offer. `onEnd` is called however the offer ends. */
-export function offerUndo({ message, onUndo, onEnd }) {
-  const undo = () => {
-    if (showing.offer?.undo !== undo) return;
-    onUndo();
-    put('offer', null);
-  };
-  put('offer', { message, undo, onEnd });
+export function showToast(message, icon = 'checkmark-circle') {
+  add(
+    { message, icon },
+    NOTICE_MS,
+    showing().filter((toast) => !toast.undo),
+  );
 }
 
-export function clearToasts() {
-  put('notice', null);
-  put('offer', null);
+/**
+ * Offers Undo for 10 s. One with an `onEnd` becomes final when it ends, so it outlasts the next few
+ * offers; any other gives way to the next.
+ */
+export function offerUndo({ message, onUndo, onEnd }) {
+  const offer = { message, onEnd };
+  offer.undo = () => {
+    if (!showing().includes(offer)) return;
+    onUndo();
+    end(offer);
+  };
+  const offers = showing().filter((toast) => toast.undo);
+  const kept = offers.filter((toast) => toast.onEnd).slice(1 - MOST_OFFERS);
+  add(
+    offer,
+    UNDO_MS,
+    offers.filter((toast) => !kept.includes(toast)),
+  );
+}
+
+export const clearToasts = () => showing().forEach(end);
+
+/** While a sheet is open it shows the toasts itself, since it covers the screen. Gives its undoing. */
+export function takeOverToasts() {
+  const count = (change) => useToasts.setState(({ sheets }) => ({ sheets: sheets + change }));
+  count(1);
+  return () => count(-1);
 }

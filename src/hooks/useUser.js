@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { mayMakeChange } from '../../domain/changes/rules.js';
-import { farmFeed } from '../../domain/feeds.js';
+import { ENTITIES } from '../../domain/records/entities.js';
 import {
   listRecords,
   selectCollection,
@@ -27,11 +27,12 @@ export const useFarm = (farmId) => useSelector(selectFarm, farmId);
 
 export const useGrove = (farmId) => useSelector(selectGrove, farmId);
 
-export const useFarmRecords = (farmId, entity) =>
-  listRecords(useSelector(selectCollection, farmFeed(farmId), entity));
+/** The holder is the farm, member or user whose feed the records live in. */
+export const useRecords = (holderId, entity) =>
+  listRecords(useSelector(selectCollection, ENTITIES[entity].feedOf(holderId), entity));
 
-export const useFarmRecord = (farmId, entity, id) =>
-  useSelector(selectRecord, farmFeed(farmId), entity, id);
+export const useRecord = (holderId, entity, id) =>
+  useSelector(selectRecord, ENTITIES[entity].feedOf(holderId), entity, id);
 
 export const useMayMake = (changes) =>
   useSelector(({ account, feeds }) =>

@@ -1,4 +1,5 @@
 import { dateOf } from '../../domain/days.js';
+import { digitsOf, fromMinor } from '../../domain/money.js';
 import { writeRanges } from '../../domain/palms/numberRanges.js';
 import { LANGUAGES } from './languages.js';
 
@@ -26,15 +27,34 @@ function number(value, maximumFractionDigits = 2, minimumFractionDigits = 0) {
 export function createFormat(language) {
   const date = (moment, options) =>
     formatter('DateTimeFormat', LANGUAGES[language].locale, options).format(moment);
+  const shortDay = (day) => date(dateOf(day), { day: 'numeric', month: 'short', year: 'numeric' });
+
+  /** Takes minor units. A whole amount goes without its decimals. */
+  function money(minor, currency) {
+    const amount = fromMinor(minor, currency) || 0;
+    const digits = Number.isInteger(amount) ? 0 : digitsOf(currency);
+    const options = {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    };
+    return isolate(formatter('NumberFormat', LANGUAGES[language].locale, options).format(amount));
+  }
+
   return {
     number,
     leftToRight,
     isolate,
+    brief: (text) => text.replace(/\s+/g, ' ').replace(/^(.{60}\S{0,12}).+/u, '$1…'),
+    money,
+    month: (month) => date(dateOf(month), { month: 'long', year: 'numeric' }),
     facts: (...facts) => facts.filter(Boolean).map(isolate).join(' · '),
     ranges: (ranges, most = 12) =>
       leftToRight(writeRanges(ranges.slice(0, most)) + (ranges.length > most ? ' …' : '')),
     day: (day) => date(dateOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
-    shortDay: (day) => date(dateOf(day), { day: 'numeric', month: 'short', year: 'numeric' }),
+    shortDay,
+    period: ({ from, to }) => `${shortDay(from)} – ${shortDay(to)}`,
     moment: (time) =>
       date(time, {
         day: 'numeric',

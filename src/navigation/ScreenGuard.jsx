@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { showToast } from '../components/toast.js';
@@ -5,13 +6,20 @@ import { useSelector, useUser } from '../hooks/useUser.js';
 import { useWords } from '../hooks/useWords.js';
 import FaultScreen from '../screens/Start/FaultScreen';
 import { selectFarm, wasDeletedHere } from '../store/selectors.js';
+import { selectPerson } from '../store/teamSelectors.js';
 
-/** Lets a screen take its farm for granted, and keeps a crash in it from ending the app. */
+/** Lets a screen take its farm or person for granted, and keeps a crash in it from ending the app. */
 export default function ScreenGuard({ route, navigation, children }) {
   const { t } = useWords();
   const { store } = useUser();
-  const farmId = route.params?.farmId;
+  const { farmId, memberId } = route.params ?? {};
   const farmIsGone = useSelector((state) => Boolean(farmId) && !selectFarm(state, farmId));
+
+  const personIsGone = useSelector((state) => Boolean(memberId) && !selectPerson(state, memberId));
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (personIsGone && isFocused) navigation.goBack();
+  }, [personIsGone, isFocused, navigation]);
 
   const returnToFarms = useEffectEvent(() => {
     if (!navigation.isFocused()) return;
@@ -29,5 +37,9 @@ export default function ScreenGuard({ route, navigation, children }) {
       onBack={navigation.canGoBack() && navigation.goBack}
     />
   );
-  return <ErrorBoundary fallbackRender={renderFault}>{!farmIsGone && children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary fallbackRender={renderFault}>
+      {!farmIsGone && !personIsGone && children}
+    </ErrorBoundary>
+  );
 }

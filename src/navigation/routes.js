@@ -1,4 +1,5 @@
 import AccountScreen from '../screens/Account/AccountScreen';
+import AlertsScreen from '../screens/Alerts/AlertsScreen';
 import FarmHomeScreen from '../screens/FarmHome/FarmHomeScreen';
 import FarmEditorScreen from '../screens/Farms/FarmEditorScreen';
 import FarmsScreen from '../screens/Farms/FarmsScreen';
@@ -8,12 +9,26 @@ import BulkUpdateScreen from '../screens/Palms/BulkUpdateScreen';
 import PalmDetailScreen from '../screens/Palms/PalmDetailScreen';
 import PalmEditorScreen from '../screens/Palms/PalmEditorScreen';
 import PalmListScreen from '../screens/Palms/PalmListScreen';
+import PayEditorScreen from '../screens/Pay/PayEditorScreen';
+import MyTasksScreen from '../screens/Tasks/MyTasksScreen';
+import TaskEditorScreen from '../screens/Tasks/TaskEditorScreen';
+import TasksScreen from '../screens/Tasks/TasksScreen';
+import ColleaguesScreen from '../screens/Team/ColleaguesScreen';
+import DocumentEditorScreen from '../screens/Team/DocumentEditorScreen';
+import LeaveEditorScreen from '../screens/Team/LeaveEditorScreen';
+import PersonEditorScreen from '../screens/Team/PersonEditorScreen';
+import PersonScreen from '../screens/Team/PersonScreen';
+import TeamScreen from '../screens/Team/TeamScreen';
 import WorkEditorScreen from '../screens/Work/WorkEditorScreen';
 import WorkLogScreen from '../screens/Work/WorkLogScreen';
 
+const EVERYONE = { Account: AccountScreen, Alerts: AlertsScreen, Person: PersonScreen };
+
+const WORKER = { MyTasks: MyTasksScreen, ...EVERYONE };
+
 const SUPERVISOR = {
   Farms: FarmsScreen,
-  Account: AccountScreen,
+  ...EVERYONE,
   FarmHome: FarmHomeScreen,
   FarmMap: FarmMapScreen,
   PalmList: PalmListScreen,
@@ -22,13 +37,21 @@ const SUPERVISOR = {
   BulkUpdate: BulkUpdateScreen,
   WorkLog: WorkLogScreen,
   WorkEditor: WorkEditorScreen,
+  Tasks: TasksScreen,
+  TaskEditor: TaskEditorScreen,
+  Team: ColleaguesScreen,
 };
 
 const OWNER = {
   ...SUPERVISOR,
   FarmEditor: FarmEditorScreen,
   MapDraw: MapDrawScreen,
+  Team: TeamScreen,
+  PersonEditor: PersonEditorScreen,
+  PayEditor: PayEditorScreen,
+  DocumentEditor: DocumentEditorScreen,
+  LeaveEditor: LeaveEditorScreen,
 };
 
 /** The routes that each role may open. The first is where it lands. */
-export const ROUTES = { owner: OWNER, supervisor: SUPERVISOR };
+export const ROUTES = { owner: OWNER, supervisor: SUPERVISOR, worker: WORKER };

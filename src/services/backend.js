@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import {
   collection,
@@ -23,7 +24,8 @@ async function settle(request, milliseconds = TIME_LIMIT_MS) {
   try {
     return await pTimeout(request, { milliseconds });
   } catch (error) {
-    const { reason = 'unreachable', ...details } = error.details ?? {};
+    const { reason = 'unreachable', retryAfterMs, ...details } = error.details ?? {};
+    if (retryAfterMs) details.count = Math.ceil(retryAfterMs / millisecondsInMinute);
     throw new Refusal(reason, details);
   }
 }
@@ -37,7 +39,18 @@ export function createBackend({ auth, db, functions }) {
     if (auth.currentUser?.uid !== uid) throw new Refusal('signedOut');
   }
 
+  /** The rules read the role from the token, which lags behind the user's own document. */
+  async function matchClaimTo(role) {
+    const { claims } = await settle(auth.currentUser.getIdTokenResult());
+    if (claims.role === role) return;
+    await call('refreshRole');
+    await settle(auth.currentUser.getIdToken(true));
+  }
+
   return {
+    /** Calls a Cloud Function that needs no more than its data. */
+    call,
+
     requestCode: (address, language) => call('requestSignInCode', { address, language }),
 
     async signIn(address, code) {
@@ -59,6 +72,7 @@ export function createBackend({ auth, db, functions }) {
       await requireUser(uid);
       const user = await settle(getDoc(doc(db, PATH.user(uid))));
       if (!user.exists()) throw new Refusal('signedOut');
+      await matchClaimTo(user.get('role'));
       return user.data();
     },
 

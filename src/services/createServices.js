@@ -8,6 +8,7 @@ import { ID_ALPHABET, ID_LENGTH } from '../../domain/schemas.js';
 import { createBackend } from './backend.js';
 import { clock } from './clock.js';
 import { location } from './location.js';
+import { photos } from './photos.js';
 import { becomeSoleInstance } from './soleInstance';
 
 const network = {
@@ -20,7 +21,15 @@ const appState = {
     AppState.addEventListener('change', (state) => listener(state === 'active')),
 };
 
-/** Everything outside the app, in one object. An entry point hands in what differs between builds. */
+/**
+ * Everything outside the app, in one object. An entry point hands in `firebase`, the `MapCanvas`, and
+ * any of these interfaces. Whatever needs one that is absent is not offered.
+ *
+ * - `mediaStore`: `save(uri)` keeps a photo, also offline, and resolves to a path. `get(path)` resolves
+ *   to its data URI on any phone that may read the photo's record, and rejects if it is not there yet.
+ * - `notifier`: `schedule(at, title, body)` resolves to an id for `cancel(id)`, fires at once if `at`
+ *   (in milliseconds) has come, and rejects if notifications are denied.
+ */
 export function createServices({ firebase, ...handedIn }) {
   return {
     backend: createBackend(firebase),
@@ -31,6 +40,7 @@ export function createServices({ firebase, ...handedIn }) {
     network,
     appState,
     location,
+    photos,
     becomeSoleInstance,
     ...handedIn,
   };

@@ -1,6 +1,6 @@
-import { farmFeed } from '../../domain/feeds.js';
+import { holderOf } from '../../domain/feeds.js';
 
-// The outbox is a list of writes. A write is what one tap saved: `{ id, updatedAt, items }`,
+// The outbox is a list of writes. A write is what one tap saved: `{ id, updatedAt, after, items }`,
 // where each item is `{ seq, change }`. The server's verdicts are kept beside it, by `seq`.
 
 export const inSendingOrder = (writes) =>
@@ -19,9 +19,9 @@ export const hasSettled = ({ progress, cursors }, { seq, change }) =>
 
 /** What is ready to send. Order matters, so nothing passes a write that may yet be undone. */
 export function* unsentItems({ writes, progress, heldIds }) {
-  for (const { id, updatedAt, items } of writes) {
+  for (const { id, items, ...times } of writes) {
     if (heldIds.includes(id)) return;
-    for (const item of items) if (item.seq > progress.answeredSeq) yield { ...item, updatedAt };
+    for (const item of items) if (item.seq > progress.answeredSeq) yield { ...item, ...times };
   }
 }
 
@@ -38,16 +38,17 @@ export function withVerdicts({ writes, progress }, answers) {
 
 export const isRefused = (state, write) => write.items.every((item) => refusalOf(state, item));
 
-/** What a change can lean on: its farm, its record, its planting, and the plantings it names. */
+/** What a change can lean on: its feed's holder, its record or planting, and those that it names. */
 const needsOf = ({ feedId, id, fields }) => [
-  feedId,
+  holderOf(feedId),
   id.split('-')[0],
+  fields?.assigneeId,
   ...Object.keys(fields?.palms ?? {}),
 ];
 
 function creationsOf({ items }) {
   const creates = items.map((item) => item.change).filter(({ op }) => op === 'create');
-  return creates.map(({ entity, id }) => (entity === 'farms' ? farmFeed(id) : id.split('-')[0]));
+  return creates.map(({ id }) => id.split('-')[0]);
 }
 
 /** A refused write, and the refused writes that make no sense without it. */

@@ -9,6 +9,8 @@ export const listRecords = memoize((collection) =>
   [...collection.values()].filter((record) => !record.deleted),
 );
 
+export const recordsIn = (feed, entity) => listRecords(feed[entity] ?? NO_RECORDS);
+
 export const selectCollection = (state, feedId, entity) =>
   state.feeds[feedId]?.[entity] ?? NO_RECORDS;
 
@@ -19,7 +21,7 @@ export function selectRecord(state, feedId, entity, id) {
 
 const farmsIn = memoize((feeds) =>
   Object.values(feeds)
-    .flatMap((feed) => listRecords(feed.farms ?? NO_RECORDS))
+    .flatMap((feed) => recordsIn(feed, 'farms'))
     .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id)),
 );
 

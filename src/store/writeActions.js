@@ -39,7 +39,10 @@ export function writeActions({ get, set, rebuild, disk, clock }) {
       if ([changes, undo].some(isTooLarge)) throw new Refusal('tooLarge');
       check(get(), changes);
       const items = numberChanges(get(), changes);
-      const write = { id: items[0].seq, updatedAt: clock.now(), items };
+      const after = Math.max(
+        ...changes.map((change) => recordFor(get().feeds, change)?.updatedAt ?? 0),
+      );
+      const write = { id: items[0].seq, updatedAt: clock.now(), after, items };
       await disk.save(writeName(write), write);
       const { writes, heldIds, feeds, account } = get();
       set({

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { openDisk } from '../store/disk.js';
 import { openStore } from '../store/openStore.js';
 import { createSync } from './createSync.js';
+import { scheduleAlerts } from './scheduleAlerts.js';
 
 /**
  * Who is using the phone. Its state is a `stage` and, once signed in, the `user`'s `{ store, sync }`.
@@ -20,7 +21,8 @@ export function createSession(services) {
       appState.onChange((inForeground) => (inForeground ? sync.resume() : sync.pause())),
     ];
     sync.resume();
-    session.setState({ stage: 'signedIn', user: { store, sync, listeners } });
+    const announce = (alerts, describe) => scheduleAlerts(store, services, alerts, describe);
+    session.setState({ stage: 'signedIn', user: { store, sync, announce, listeners } });
   }
 
   async function restore() {
@@ -48,10 +50,11 @@ export function createSession(services) {
     },
 
     async signOut() {
-      const { store, sync, listeners } = session.getState().user;
+      const { store, sync, announce, listeners } = session.getState().user;
       await phone.remove('session');
       for (const listener of listeners) listener.remove();
       sync.pause();
+      await announce([]);
       await store.close();
       session.setState({ stage: 'signedOut', user: null });
       await backend.signOut();

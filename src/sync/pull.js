@@ -1,6 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import pLimit from 'p-limit';
 import { latestRevision } from '../../domain/feeds.js';
 import { ENTITIES, fromDocument } from '../../domain/records/entities.js';
+
+const FEEDS_AT_ONCE = 6;
 
 /** Pages by revision, which is unique within a feed. Stamps matter only to the server. */
 async function readNews(backend, feedId, entity, cursor) {
@@ -16,9 +19,13 @@ async function readNews(backend, feedId, entity, cursor) {
 }
 
 async function pullFeed(store, backend, feedId, revisions) {
-  const cursor = store.getState().cursors[feedId] ?? 0;
-  const changed = Object.keys(ENTITIES).filter((entity) => revisions[entity] > cursor);
-  if (changed.length === 0) return;
+  const { cursors, account } = store.getState();
+  const cursor = cursors[feedId] ?? 0;
+  if (latestRevision(revisions) <= cursor) return;
+  const isWanted = (entity) => !(ENTITIES[entity].staffOnly && account.role === 'owner');
+  const changed = Object.keys(ENTITIES).filter(
+    (entity) => revisions[entity] > cursor && isWanted(entity),
+  );
   const news = await Promise.all(
     changed.map((entity) => readNews(backend, feedId, entity, cursor)),
   );
@@ -33,9 +40,11 @@ export async function pull(store, { backend }) {
   if (!isEqual(account, store.getState().account)) await store.saveAccount(account);
 
   await store.keepOnlyFeeds(Object.keys(feeds));
-  for (const [feedId, revisions] of Object.entries(feeds)) {
-    await pullFeed(store, backend, feedId, revisions);
-  }
+  const inTurn = pLimit(FEEDS_AT_ONCE);
+  const pulls = Object.entries(feeds).map((feed) => inTurn(pullFeed, store, backend, ...feed));
+  // None may still be running when a failure ends the round, or it could overwrite a later pull.
+  await Promise.allSettled(pulls);
+  await Promise.all(pulls);
   await store.trimOutbox();
   await store.markPulled();
 }

@@ -17,6 +17,8 @@ test('check 4: Undo reverts a bulk update of 300 palms of one variety', async ({
   await user.text('bulk.title').tap();
   await user.field('selector.numbers').fill('١-٣٠٠، 400');
   await user.sees('selector.missing', { numbers: '\u2066400\u2069' });
+  await user.radio('bulk.subjects.variety').tap();
+  await expect(user.button('bulk.clearOn', { count: 300 })).toBeVisible();
   await user.picker('palms.variety').selectOption({ label: 'Type a name…' });
   await user.field('palms.varietyName').fill('سُكَّري');
   await user.sees('palms.countsAs', { name: 'Sukkari' });

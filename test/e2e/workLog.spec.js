@@ -50,7 +50,7 @@ test('check 5: two phones each remove a palm offline, and both removals hold', a
     await setAirplaneMode(user.page, true);
     await openEntry(user, number);
     await user.tap('work.delete.thisPalm', { number });
-    await user.sees('work.deleted.thisPalm', { number });
+    await user.sees('work.noneOnPalm');
     await user.page.reload();
     await expect(user.badge('sync.pendingCount', { count: 1 })).toBeVisible();
   }

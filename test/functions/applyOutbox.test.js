@@ -83,11 +83,10 @@ test('a change that makes the function fail does not block the rest', async (t) 
     ...editPalms(farmId, [{ id: palmId, notes: 'Second' }]),
     ...updateFarm(farmId, { palmValue: 3 }),
   ]);
-  const { uid, role } = phone.account;
+  const { uid } = phone.account;
   await admin.db.doc(PATH.outbox(uid, installId)).set({ sentAt, items: JSON.stringify(items) });
 
-  const request = { auth: { uid, token: { role } }, data: { installId } };
-  const { verdicts } = await applyOutbox({ ...admin, clock: Date }, request);
+  const { verdicts } = await applyOutbox({ ...admin, clock: Date }, uid, { installId });
   await phone.sync();
   assert.deepEqual(outcomesOf(verdicts), ['accepted', 'invalid', 'accepted']);
   assert.deepEqual([phone.farm(farmId).name, phone.farm(farmId).palmValue], ['First', 3]);

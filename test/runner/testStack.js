@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import serveFiles from 'serve-handler';
 import { startInbox } from '../../dev/inbox/startInbox.js';
+import { startMediaServer } from '../../dev/media/startMediaServer.js';
 import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../../dev/stack/addresses.js';
 import { listen } from '../../dev/stack/command.js';
 import { startEmulators } from '../../dev/stack/emulators.js';
@@ -25,6 +26,10 @@ export async function claimPorts() {
     serveFiles(request, response, { public: webFolder(ports) });
   await listen(createServer(serveApp), ports.app);
   await startInbox(ports);
+  await startMediaServer({
+    port: ports.media,
+    folder: path.join(scratchFolder(ports.app), 'photos'),
+  });
   return ports;
 }
 

@@ -1,9 +1,8 @@
-import { customAlphabet } from 'nanoid';
+import { newId } from '../../dev/sample/records.js';
 import { createFarm } from '../../domain/changes/farmChanges.js';
 import { plantPalms } from '../../domain/changes/palmChanges.js';
 import { listPalms } from '../../domain/palms/grove.js';
 import { Refusal } from '../../domain/refusal.js';
-import { ID_ALPHABET, ID_LENGTH } from '../../domain/schemas.js';
 import { clock as realClock } from '../../src/services/clock.js';
 import { openStore } from '../../src/store/openStore.js';
 import { refusalOf } from '../../src/store/outbox.js';
@@ -13,7 +12,7 @@ import { push } from '../../src/sync/push.js';
 import { memoryStorage } from './memory/storage.js';
 import { plot } from './plots.js';
 
-export const newId = customAlphabet(ID_ALPHABET, ID_LENGTH);
+export { newId };
 
 /** The backend as seen over `phone.link`: 'up', 'down', or 'losingReplies'. */
 function overLink(phone, backend) {

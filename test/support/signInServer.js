@@ -1,10 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { createInboxSenders } from '../../dev/inbox/senders.js';
 import { requestSignInCode } from '../../functions/signIn/requestSignInCode.js';
 import { verifySignInCode } from '../../functions/signIn/verifySignInCode.js';
 import { admin } from './admin.js';
 import { latestCode } from './inbox.js';
-import { ports } from './stack.js';
 
 /** The first half of an IPv6 address that is kept for documentation. It is only ever a header. */
 export const newNetwork = () => `2001:db8:${randomInt(10_000)}:${randomInt(10_000)}`;
@@ -20,7 +18,7 @@ export function signInServer(overrides) {
   let now = Date.now();
   const services = {
     ...admin,
-    ...createInboxSenders(ports.smtp),
+
     clock: { now: () => now },
     ...overrides,
   };

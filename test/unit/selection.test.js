@@ -58,6 +58,7 @@ test('a comma before three digits is queried only where both readings fit the fa
   });
   assert.deepEqual(parseNumberRanges('1,250', 2000), { problem: 'rangesAmbiguous' });
   assert.deepEqual(parseNumberRanges('1-1,000', 2000), { ranges: [[1, 1000]] });
+  assert.deepEqual(parseNumberRanges('1,200-1,205', 60), { ranges: [[1200, 1205]] });
   assert.deepEqual(parseNumberRanges('100,101,102', 20000), { ranges: [[100, 102]] });
   assert.deepEqual(parseNumberRanges('1-5,100-200', 20000), {
     ranges: [
@@ -115,6 +116,8 @@ test('search finds palms by number, variety and health', () => {
     غر: [7],
     مريضه: [2, 9],
     'الخلاص sick': [2],
+    'khalas 2, 3': [2, 3],
+    '2 3 sick': [2],
     'غير محدد': [11, 12, 20],
     Barhi: [],
     '؟': [],

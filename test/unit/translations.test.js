@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { ENTITIES } from '../../domain/records/entities.js';
 import { LANGUAGES } from '../../src/i18n/languages.js';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
@@ -70,6 +71,16 @@ test('every text and refusal that the code names exists', () => {
   );
   assert.deepEqual(
     named(/new Refusal\('(\w+)'/g).filter((name) => !isProblem(name)),
+    [],
+  );
+});
+
+test('the sync sheet has a name for every kind of change', () => {
+  const keys = Object.entries(ENTITIES).flatMap(([entity, { operations }]) =>
+    Object.keys(operations).map((op) => `sync.changes.${entity}.${op}`),
+  );
+  assert.deepEqual(
+    keys.filter((key) => !english.has(key)),
     [],
   );
 });

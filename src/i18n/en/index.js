@@ -1,31 +1,47 @@
 import account from './account.json';
+import alerts from './alerts.json';
 import bulk from './bulk.json';
 import common from './common.json';
 import currencies from './currencies.json';
+import documents from './documents.json';
 import farms from './farms.json';
 import home from './home.json';
+import invite from './invite.json';
+import leave from './leave.json';
 import map from './map.json';
 import palms from './palms.json';
+import pay from './pay.json';
+import photo from './photo.json';
 import problems from './problems.json';
 import selector from './selector.json';
 import signIn from './signIn.json';
 import start from './start.json';
 import sync from './sync.json';
+import tasks from './tasks.json';
+import team from './team.json';
 import work from './work.json';
 
 export default {
   account,
+  alerts,
   bulk,
   common,
   currencies,
+  documents,
   farms,
   home,
+  invite,
+  leave,
   map,
   palms,
+  pay,
+  photo,
   problems,
   selector,
   signIn,
   start,
   sync,
+  tasks,
+  team,
   work,
 };

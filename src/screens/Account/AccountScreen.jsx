@@ -12,6 +12,7 @@ import Section from '../../components/Section';
 import { useSession } from '../../hooks/useSession.js';
 import { useAccount, useSelector } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import MyPageRow from '../Team/MyPageRow';
 
 export default function AccountScreen() {
   const { t, format } = useWords();
@@ -29,6 +30,7 @@ export default function AccountScreen() {
         </AppText>
         <Pill label={t(`account.roles.${role}`)} />
       </Card>
+      <MyPageRow />
       <Section title={t('common.language')}>
         <LanguagePicker />
       </Section>

@@ -6,6 +6,7 @@ import RowsCard from '../../components/RowsCard';
 import { useIsOwner } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import RepeatedNumbers from '../Palms/RepeatedNumbers';
+import FeatureTiles from './FeatureTiles';
 import MapCard from './MapCard';
 import PalmTiles from './PalmTiles';
 
@@ -19,6 +20,7 @@ export default memo(function Overview({ farm }) {
       {isOwner && <RepeatedNumbers farmId={farm.id} />}
       <MapCard farm={farm} />
       {farm.boundary && <PalmTiles farmId={farm.id} onOpen={open} />}
+      <FeatureTiles farmId={farm.id} onOpen={open} />
       {isOwner && (
         <RowsCard>
           <ListRow

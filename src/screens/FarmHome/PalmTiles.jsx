@@ -1,13 +1,13 @@
 import { varietiesOf } from '../../../domain/palms/grove.js';
 import Row from '../../components/Row';
 import Tile from '../../components/Tile';
-import { useFarmRecords, useGrove } from '../../hooks/useUser.js';
+import { useRecords, useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 
 export default function PalmTiles({ farmId, onOpen }) {
   const { t } = useWords();
   const varieties = varietiesOf(useGrove(farmId));
-  const entries = useFarmRecords(farmId, 'workEntries');
+  const entries = useRecords(farmId, 'workEntries');
   const named = varieties.filter((row) => row.variety).length;
   const unnamed = varieties.find((row) => !row.variety)?.total;
   return (

@@ -1,21 +1,16 @@
-import currencies from 'currency-codes';
 import { useState } from 'react';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import { useWords } from '../../hooks/useWords.js';
 import SuggestedPicker from './SuggestedPicker';
+import { useCurrencyOptions } from './useCurrencyOptions.js';
 
-/** The currencies of date-growing countries come first, by name, and then every other by its code. */
+/** Asks before a saved currency is changed, because nothing is converted. */
 export default function CurrencyField({ onChange, ...picker }) {
   const { t } = useWords();
   const [asked, setAsked] = useState(null);
   const { saved, suggested } = picker;
 
-  const names = t('currencies', { returnObjects: true });
-  const codes = new Set([...Object.keys(names), saved, suggested, ...currencies.codes()]);
-  const options = [...codes].filter(Boolean).map((code) => ({
-    value: code,
-    label: code in names ? `${names[code]} · ${code}` : code,
-  }));
+  const options = useCurrencyOptions(saved, suggested);
 
   const choose = (code) => (saved && code !== saved ? setAsked(code) : onChange(code));
   return (

@@ -1,17 +1,23 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import AddButton from '../../components/AddButton';
 import Banner from '../../components/Banner';
-import BarButton from '../../components/BarButton';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import Screen from '../../components/Screen';
 import { COLOR } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useIsOwner, useSelector, useSyncStatus, useUser } from '../../hooks/useUser.js';
+import {
+  useAccount,
+  useIsOwner,
+  useSelector,
+  useSyncStatus,
+  useUser,
+} from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { selectFarms } from '../../store/selectors.js';
-import SyncBadge from '../Sync/SyncBadge';
+import HomeActions from '../Account/HomeActions';
+import InvitationCard from '../Team/InvitationCard';
 import FarmCard from './FarmCard';
 
 function NoFarms({ onCreate }) {
@@ -45,28 +51,19 @@ export default function FarmsScreen({ navigation }) {
   const refreshing = useAction(useUser().sync.syncNow);
 
   const create = () => navigation.navigate('FarmEditor');
-  const actions = (
-    <>
-      <SyncBadge />
-      <BarButton
-        icon="person-circle-outline"
-        size={28}
-        label={t('account.title')}
-        onPress={() => navigation.navigate('Account')}
-      />
-    </>
-  );
+  const invitation = useAccount().invitations?.at(-1);
   return (
-    <Screen bare title={t('farms.title')} actions={actions}>
+    <Screen bare title={t('farms.title')} actions={<HomeActions />}>
       <List
         items={farms}
+        header={invitation && <InvitationCard key={invitation.memberId} invitation={invitation} />}
         renderItem={(farm) => (
           <FarmCard
             farm={farm}
             onPress={() => navigation.navigate('FarmHome', { farmId: farm.id })}
           />
         )}
-        empty={<NoFarms onCreate={create} />}
+        empty={invitation ? null : <NoFarms onCreate={create} />}
         refreshing={refreshing.busy}
         onRefresh={refreshing.run}
       />

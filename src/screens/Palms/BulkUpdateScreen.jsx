@@ -24,9 +24,10 @@ import PalmField from './PalmField';
 import PalmSelector from './PalmSelector';
 
 const SUBJECT_ICONS = {
+  health: 'heart',
   variety: 'palm',
   age: 'hourglass',
-  health: 'heart',
+
   notes: 'document-text',
   work: 'hammer',
 };
@@ -38,7 +39,7 @@ export default function BulkUpdateScreen({ route }) {
   const today = useToday();
   const { farmId, palmSet } = route.params;
   const grove = useGrove(farmId);
-  const [subject, setSubject] = useState('variety');
+  const [subject, setSubject] = useState('health');
   const isWork = subject === 'work';
 
   const form = useForm({
@@ -66,6 +67,7 @@ export default function BulkUpdateScreen({ route }) {
   });
 
   const { count } = selectPalms(grove, form.values.selection);
+  const clears = subject !== 'health' && form.values[subject]?.trim() === '';
   const subjects = Object.entries(SUBJECT_ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -75,7 +77,9 @@ export default function BulkUpdateScreen({ route }) {
     <FormScreen
       form={form}
       title={t('bulk.title')}
-      saveLabel={count > 0 ? t('bulk.applyTo', { count }) : t('bulk.apply')}
+      saveLabel={
+        count > 0 ? t(clears ? 'bulk.clearOn' : 'bulk.applyTo', { count }) : t('bulk.apply')
+      }
     >
       <Card>
         <PalmSelector farmId={farmId} {...form.field('selection')} />

@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Disc from '../../components/Disc';
+import Pair from '../../components/Pair';
 import Row from '../../components/Row';
 import { useWords } from '../../hooks/useWords.js';
 import HealthPill from './HealthPill';
@@ -29,22 +30,20 @@ export default function PalmCard({ farmId, palm }) {
       {palm.removed ? (
         <Banner tone="warning" message={t('palms.removed')} />
       ) : (
-        <Row align="stretch">
+        <Pair>
           <Button
             kind="outline"
             icon="create-outline"
             label={t('common.edit')}
             onPress={() => open('PalmEditor')}
-            style={styles.fill}
           />
           <Button
             kind="outline"
             icon="location-outline"
             label={t('palms.onMap')}
             onPress={() => open('FarmMap')}
-            style={styles.fill}
           />
-        </Row>
+        </Pair>
       )}
     </Card>
   );

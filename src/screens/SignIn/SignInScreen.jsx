@@ -1,8 +1,6 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Refusal } from '../../../domain/refusal.js';
 import AppText from '../../components/AppText';
 import LanguagePicker from '../../components/LanguagePicker';
 import Mark from '../../components/Mark';
@@ -12,10 +10,6 @@ import { useWords } from '../../hooks/useWords.js';
 import AddressStep from './AddressStep';
 import CodeStep from './CodeStep';
 
-function withWaitInMinutes({ code, details: { retryAfterMs = 0 } }) {
-  throw new Refusal(code, { count: Math.ceil(retryAfterMs / millisecondsInMinute) });
-}
-
 export default function SignInScreen() {
   const { t, language } = useWords();
   const { backend } = useServices();
@@ -24,7 +18,7 @@ export default function SignInScreen() {
   const [sentTo, setSentTo] = useState(null);
 
   async function sendCode(address) {
-    await backend.requestCode(address, language).catch(withWaitInMinutes);
+    await backend.requestCode(address, language);
     setSentTo(address);
   }
 

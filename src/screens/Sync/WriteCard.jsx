@@ -2,21 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
-import Row from '../../components/Row';
+import Pair from '../../components/Pair';
 import UploadPill from '../../components/UploadPill';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSelector, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { isRefused, refusalOf } from '../../store/outbox.js';
-import { listRecords, selectCollection } from '../../store/selectors.js';
+import { useSubjectOf } from './useSubjectOf.js';
 
 /** One saved step that is still in the outbox. A refused one can be retried or discarded. */
 export default function WriteCard({ write, onDiscard }) {
   const { t, explain, format } = useWords();
   const { store } = useUser();
-  const { feedId, entity, op } = write.items.at(-1).change;
-  const [farm] = listRecords(useSelector(selectCollection, feedId, 'farms'));
+  const { change } = write.items.at(-1);
+  const subject = useSubjectOf(change);
   const reason = useSelector(
     (state) => isRefused(state, write) && refusalOf(state, write.items[0]),
   );
@@ -25,27 +25,17 @@ export default function WriteCard({ write, onDiscard }) {
   return (
     <View style={styles.card}>
       <ListRow
-        title={t(`sync.changes.${entity}.${op}`)}
-        details={[farm?.name, format.moment(write.updatedAt)]}
+        title={t(`sync.changes.${change.entity}.${change.op}`)}
+        details={[subject, format.moment(write.updatedAt)]}
         end={<UploadPill status={reason ? 'refused' : 'pending'} />}
       />
       {reason && (
         <View style={styles.refusal}>
           <Banner message={retrying.problem ?? explain({ code: reason })} />
-          <Row align="stretch">
-            <Button
-              kind="outline"
-              label={t('common.retry')}
-              onPress={retrying.run}
-              style={styles.half}
-            />
-            <Button
-              kind="plainDanger"
-              label={t('common.discard')}
-              onPress={onDiscard}
-              style={styles.half}
-            />
-          </Row>
+          <Pair>
+            <Button kind="outline" label={t('common.retry')} onPress={retrying.run} />
+            <Button kind="plainDanger" label={t('common.discard')} onPress={onDiscard} />
+          </Pair>
         </View>
       )}
     </View>
@@ -55,5 +45,4 @@ export default function WriteCard({ write, onDiscard }) {
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: COLOR.hairline, borderRadius: RADIUS.card },
   refusal: { padding: SPACE.md, paddingTop: 0, gap: SPACE.sm },
-  half: { flex: 1 },
 });

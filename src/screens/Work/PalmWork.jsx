@@ -4,7 +4,7 @@ import { newestFirst, recordsOnPalm } from '../../../domain/records/sharedRecord
 import Button from '../../components/Button';
 import RowsCard from '../../components/RowsCard';
 import Section from '../../components/Section';
-import { useFarmRecords } from '../../hooks/useUser.js';
+import { useRecords } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useWorkSheet } from './useWorkSheet.js';
 import WorkRow from './WorkRow';
@@ -14,7 +14,7 @@ const LATEST = 5;
 export default function PalmWork({ farmId, palm }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const all = useFarmRecords(farmId, 'workEntries');
+  const all = useRecords(farmId, 'workEntries');
   const entries = useMemo(() => newestFirst(recordsOnPalm(all, palm.id)), [all, palm.id]);
   const { open, sheet } = useWorkSheet(farmId, palm);
 
@@ -23,7 +23,7 @@ export default function PalmWork({ farmId, palm }) {
     <Section title={t('work.title')}>
       <RowsCard empty={t('work.noneOnPalm')}>
         {entries.slice(0, LATEST).map((entry) => (
-          <WorkRow key={entry.id} entry={entry} onOpen={open} />
+          <WorkRow key={entry.id} farmId={farmId} entry={entry} onOpen={open} />
         ))}
         {entries.length > LATEST && (
           <Button

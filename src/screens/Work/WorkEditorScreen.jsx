@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { object } from 'yup';
 import { correctWork, logWork } from '../../../domain/changes/workChanges.js';
-import { palmSetOf } from '../../../domain/palms/palmSet.js';
+import { countPalmSet, intersectPalmSets, palmSetOf } from '../../../domain/palms/palmSet.js';
 import { selectionOf, selectionSchema, selectPalms } from '../../../domain/palms/selection.js';
 import { palmsOf } from '../../../domain/records/sharedRecord.js';
 import { workInputs } from '../../../domain/records/workEntries.js';
-import AppText from '../../components/AppText';
+import { withRule } from '../../../domain/schemas.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
-import { useFarmRecord, useGrove } from '../../hooks/useUser.js';
+import { useRecord, useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import PalmSelector from '../Palms/PalmSelector';
 import WorkFields from './WorkFields';
@@ -26,10 +26,18 @@ export default function WorkEditorScreen({ route }) {
   const { farmId, palmId, entryId } = route.params;
   const grove = useGrove(farmId);
   // The entry as it was opened: a correction is measured against what the user saw.
-  const [entry] = useState(useFarmRecord(farmId, 'workEntries', entryId));
+  const [entry] = useState(useRecord(farmId, 'workEntries', entryId));
+
+  function findReturning(selection) {
+    const returning = intersectPalmSets(selectPalms(grove, selection).palms, entry?.detached ?? {});
+    return countPalmSet(returning) > 0 && 'deletedFromEntry';
+  }
 
   const form = useForm({
-    schema: object({ selection: selectionSchema(grove), ...workInputs(today) }),
+    schema: object({
+      selection: withRule(selectionSchema(grove), findReturning),
+      ...workInputs(today),
+    }),
     initialValues: () => ({
       selection: selectionOf(grove, entry ? palmsOf(entry) : palmSetOf(palmId ? [palmId] : [])),
       type: entry?.type ?? '',
@@ -39,10 +47,7 @@ export default function WorkEditorScreen({ route }) {
     onSave({ selection, ...inputs }, { selection: _, ...fields }) {
       const { palms, count } = selectPalms(grove, selection);
       return entry
-        ? writeHeld(
-            correctWork(farmId, entry, { ...fields, palms }, newEntry()),
-            t('work.corrected'),
-          )
+        ? writeHeld(correctWork(farmId, entry, { ...fields, palms }), t('work.corrected'))
         : writeReversible(
             logWork(farmId, { ...newEntry(), ...inputs, palms }),
             t('work.logged', { count }),
@@ -57,7 +62,6 @@ export default function WorkEditorScreen({ route }) {
       </Card>
       <Card>
         <PalmSelector farmId={farmId} {...form.field('selection')} />
-        {entry && <AppText variant="caption">{t('work.correctHint')}</AppText>}
       </Card>
     </FormScreen>
   );

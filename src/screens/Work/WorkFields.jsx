@@ -3,7 +3,7 @@ import DateField from '../../components/DateField';
 import OpenPickerField from '../../components/OpenPickerField';
 import TextField from '../../components/TextField';
 import { useToday } from '../../hooks/useToday.js';
-import { useFarmRecords } from '../../hooks/useUser.js';
+import { useRecords } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useWorkWords } from './useWorkWords.js';
 
@@ -11,7 +11,7 @@ export default function WorkFields({ farmId, form }) {
   const { t } = useWords();
   const { workLabel } = useWorkWords();
   const today = useToday();
-  const types = new Set([...WORK_TYPES, ...typesUsed(useFarmRecords(farmId, 'workEntries'))]);
+  const types = new Set([...WORK_TYPES, ...typesUsed(useRecords(farmId, 'workEntries'))]);
   const options = [...types].map((value) => ({ value, label: workLabel(value) }));
   return (
     <>

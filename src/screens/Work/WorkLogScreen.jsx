@@ -10,7 +10,7 @@ import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import PeriodPicker from '../../components/PeriodPicker';
 import Screen from '../../components/Screen';
-import { useFarmRecords, useGrove } from '../../hooks/useUser.js';
+import { useRecords, useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import SyncBadge from '../Sync/SyncBadge';
 import { useWorkSheet } from './useWorkSheet.js';
@@ -24,7 +24,7 @@ export default function WorkLogScreen({ navigation, route }) {
   const { farmId, palmId } = route.params;
   const grove = useGrove(farmId);
   const palm = palmId && findPalm(grove, palmId);
-  const records = useFarmRecords(farmId, 'workEntries');
+  const records = useRecords(farmId, 'workEntries');
   const { open, sheet } = useWorkSheet(farmId, palm);
   const [type, setType] = useState();
   const [period, setPeriod] = useState(ALL_TIME);
@@ -57,7 +57,7 @@ export default function WorkLogScreen({ navigation, route }) {
         header={filters}
         renderItem={(entry) => (
           <Card flush>
-            <WorkRow entry={entry} onOpen={open} />
+            <WorkRow farmId={farmId} entry={entry} onOpen={open} />
           </Card>
         )}
         empty={

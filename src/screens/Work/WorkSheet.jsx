@@ -25,7 +25,11 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
   const [scope, setScope] = useState(palm ? 'thisPalm' : 'allPalms');
 
   const count = countPalmsOf(entry);
-  const values = { count, number: String(palm?.number) };
+  const values = {
+    count,
+    number: String(palm?.number),
+    work: format.isolate(workLabel(entry.type)),
+  };
   const outcome = count > 1 ? scope : 'onlyPalm';
   const changes =
     scope === 'thisPalm'

@@ -29,7 +29,10 @@ function findFlaws() {
 export async function inspect(page, name) {
   const language = await page.locator('html').getAttribute('lang');
   if (process.env.SCREENSHOTS) {
-    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.${language}.png` });
+    await page.screenshot({
+      path: `${process.env.SCREENSHOTS}/${name}.${language}.png`,
+      style: '[role=log] { display: none }',
+    });
   }
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));

@@ -19,6 +19,7 @@ test('a first sign-in makes an owner and starts the trial', async () => {
     address,
     language: 'ur',
     subscription: startTrial(server.services.clock.now()),
+    invitations: [],
     feeds: {},
   });
 });

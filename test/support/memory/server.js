@@ -13,21 +13,29 @@ export function memoryServer() {
   const clock = manualClock();
   const read = (path) => overTheWire(documents.get(path));
 
+  const under = (collection) =>
+    [...documents.keys()].filter((path) => path.startsWith(`${collection}/`));
+  const source = {
+    readAll: async (paths) => paths.map(read),
+    query: async (collection) => under(collection).map((path) => [path, read(path)]),
+  };
+
   const backend = {
     async sendBatch(uid, batch) {
-      const workspace = createWorkspace(async (paths) => paths.map(read));
-      const verdicts = await applyBatch(workspace, { uid, ...overTheWire(batch) }, clock.now());
+      const workspace = createWorkspace(source, clock.now());
+      const verdicts = await applyBatch(workspace, { uid, ...overTheWire(batch) });
       for (const [path, document] of workspace.edits()) documents.set(path, document);
       return verdicts;
     },
     readUser: async (uid) => read(PATH.user(uid)),
     async readPage({ feedId, entity, after, pageSize }) {
-      const folder = `${PATH.collection(feedId, entity)}/`;
-      const news = [...documents].filter(
-        ([path, { revision }]) => path.startsWith(folder) && revision > after,
+      const news = under(PATH.collection(feedId, entity)).filter(
+        (path) => documents.get(path).revision > after,
       );
-      const page = news.map(([path]) => read(path)).sort((a, b) => a.revision - b.revision);
-      return page.slice(0, pageSize);
+      return news
+        .map(read)
+        .sort((a, b) => a.revision - b.revision)
+        .slice(0, pageSize);
     },
   };
 

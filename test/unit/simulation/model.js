@@ -7,14 +7,6 @@ export function createModel() {
   const deletions = new Set();
   const bulks = [];
 
-  // Undoing an update brings back the value before it, which may itself have been undone meanwhile.
-  function valuesAfter(bulk, number) {
-    if (!bulk.undone) return [bulk.value];
-    const earlier = bulk.before.get(number);
-    const source = bulks.find(({ value }) => value === earlier);
-    return [earlier, ...(source ? valuesAfter(source, number) : [])];
-  }
-
   return {
     log: (id, numbers) => entries.set(id, { numbers, note: '' }),
     editNote: (id, note) => Object.assign(entries.get(id), { note }),
@@ -26,8 +18,7 @@ export function createModel() {
       return () => deletions.delete(deletion);
     },
 
-    bulk(before, value) {
-      const bulk = { before, value };
+    bulk(bulk) {
       bulks.push(bulk);
       return () => Object.assign(bulk, { undone: true });
     },
@@ -44,9 +35,12 @@ export function createModel() {
       return Object.fromEntries(rows.filter(([, { numbers }]) => numbers.length > 0));
     },
 
+    /** The last update that stands. Once several phones have undone later ones, phones need only agree. */
     rightNotes(number) {
-      const last = bulks.findLast((bulk) => bulk.before.has(number));
-      return last ? valuesAfter(last, number) : [''];
+      const updates = [{ value: '' }, ...bulks.filter(({ numbers }) => numbers.includes(number))];
+      const standing = updates.findLastIndex(({ undone }) => !undone);
+      const undoers = new Set(updates.slice(standing + 1).map(({ by }) => by));
+      return (undoers.size > 1 ? updates : [updates[standing]]).map(({ value }) => value);
     },
   };
 }

@@ -48,7 +48,7 @@ export const STEPS = {
   deleteFromAll: (scene) => deleteWork(scene, false),
   async bulkUpdate({ phone, farmId, model, random }) {
     const [numbers, notes] = [random.numbers(), random.id()];
-    const before = new Map(numbers.map((number) => [number, phone.palm(farmId, number).notes]));
+
     const { changes, undo } = setOnPalms(
       farmId,
       phone.grove(farmId),
@@ -56,7 +56,7 @@ export const STEPS = {
       { notes },
     );
     await phone.write(changes);
-    const undoInModel = model.bulk(before, notes);
+    const undoInModel = model.bulk({ numbers, value: notes, by: phone.state().progress.installId });
     await offerUndo(phone, { undo: () => phone.write(undo).then(undoInModel) });
   },
   async undo({ phone }) {

@@ -32,6 +32,23 @@ for (const when of ['before', 'after']) {
   });
 }
 
+for (const synced of [true, false]) {
+  test(`Undo keeps an earlier edit that its phone never saw, ${synced ? 'synced' : 'offline'}`, async () => {
+    const { server, a, b, farmId } = await twoPhones({ palms: 2 });
+    await setHealth(b, farmId, 1, 'sick');
+    if (synced) await b.sync();
+    await server.clock.advance(MINUTE);
+    const undo = await setHealth(a, farmId, '1-2', 'watch');
+    await server.clock.advance(MINUTE);
+    await setHealth(b, farmId, 2, 'watch');
+    if (synced) await b.sync();
+    await undo();
+    await syncAll(a, b);
+
+    assert.deepEqual(healthOn(a, farmId), ['sick', 'watch']);
+  });
+}
+
 test('in 6 MB, a bulk update of 20,000 unsent palms survives a restart with its outbox entry', async () => {
   const { a } = await twoPhones();
   a.storage.capacity = 6e6;

@@ -40,7 +40,8 @@ for (const order of ['ab', 'ba']) {
   const inOrder = (phones) => [...order].map((name) => phones[name]);
 
   test(`edits at the same moment go to the same install, synced ${order}`, async () => {
-    const { a, b, farmId } = await twoPhones();
+    const { server, a, b, farmId } = await twoPhones();
+    await server.clock.advance(MINUTE);
     const installOf = (phone) => phone.state().progress.installId;
     for (const phone of [a, b]) await phone.write(updateFarm(farmId, { name: installOf(phone) }));
     await syncAll(...inOrder({ a, b }));
@@ -85,6 +86,20 @@ test('on one phone the later edit wins, even if its clock was set back between t
   await a.sync();
 
   assert.equal(a.farm(farmId).name, 'Second');
+});
+
+test('an edit beats a value that its phone had seen, even if its clock is put right before upload', async () => {
+  const { server, a, b, farmId } = await twoPhones();
+  await server.clock.advance(MINUTE);
+  await editPalm7(b, farmId, { notes: 'old' });
+  await syncAll(b, a);
+  await server.clock.advance(MINUTE);
+  a.clockErrorMs = -365 * DAY;
+  await editPalm7(a, farmId, { notes: 'new' });
+  a.clockErrorMs = 0;
+  await syncAll(a, b);
+
+  assert.equal(b.palm(farmId, 7).notes, 'new');
 });
 
 test('a batch whose reply is lost is applied once, however often it is sent', async () => {

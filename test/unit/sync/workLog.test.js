@@ -67,15 +67,14 @@ test('an entry follows its palms through renumbering, and its look-alike is neve
 test('a correction of the palms does not bring back one that another phone removed', async () => {
   const { a, b, farmId, id } = await entryOnFivePalms();
   const entry = selectRecord(a.state(), farmFeed(farmId), 'workEntries', id);
-  const twin = { id: newId(), loggedAt: 1 };
+
   await deleteFrom(b, farmId, id, 3);
   await a.write(
-    correctWork(farmId, entry, { note: 'Fixed', palms: palmsNumbered(a, farmId, '2-6') }, twin),
+    correctWork(farmId, entry, { note: 'Fixed', palms: palmsNumbered(a, farmId, '2-6') }),
   );
   await syncAll(b, a);
   assert.deepEqual(workLogOf(b, farmId), {
-    [id]: { note: 'Fixed', numbers: [2, 4, 5] },
-    [twin.id]: { note: 'Fixed', numbers: [6] },
+    [id]: { note: 'Fixed', numbers: [2, 4, 5, 6] },
   });
 });
 

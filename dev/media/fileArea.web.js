@@ -1,0 +1,1 @@
+export { get as find, set as keep } from 'idb-keyval';

@@ -1,0 +1,20 @@
+import { addDaysTo, dayOf } from '../../domain/days.js';
+import { PATH } from '../../domain/feeds.js';
+import { addFarms } from './farms.js';
+import { serverUser } from './serverUser.js';
+import { addTeam } from './team.js';
+
+export const sampleAddress = (role, domain = 'sample.test') => `${role}@${domain}`;
+
+/** An owner, a supervisor and a worker on two farms, unless that owner already has records. */
+export async function addSampleData(services, domain) {
+  const sample = { services, day: (daysAhead) => addDaysTo(dayOf(Date.now()), daysAhead) };
+  for (const role of ['owner', 'supervisor', 'worker'])
+    sample[role] = await serverUser(services, sampleAddress(role, domain));
+  const feeds = (await services.db.doc(PATH.user(sample.owner.account.uid)).get()).get('feeds');
+  if (Object.keys(feeds).length > 0) return sample;
+
+  Object.assign(sample, await addFarms(sample));
+  await addTeam(sample);
+  return sample;
+}

@@ -1,0 +1,69 @@
+import { addressOf } from '../../domain/changes/recordChanges.js';
+import { farmFeed, memberFeed } from '../../domain/feeds.js';
+import { colleagueOf, worksOn } from '../../domain/team/colleague.js';
+import {
+  editUser,
+  listRecords,
+  readHead,
+  setReader,
+  writeCopy,
+  writeRecord,
+} from '../sync/records.js';
+import { copyTasks } from './taskCopies.js';
+
+/** A member's `farmIds` are the owner's word, so only that owner's living farms count. */
+async function ownFarms(workspace, member, farmIds) {
+  const { ownerId } = await readHead(workspace, memberFeed(member.id));
+  const own = [];
+  for (const farmId of new Set(farmIds)) {
+    const head = await readHead(workspace, farmFeed(farmId));
+    if (head?.ownerId === ownerId && !head.deleted) own.push(farmId);
+  }
+  return own;
+}
+
+export async function shareWithFarms(workspace, member, farmIds) {
+  const { id, deleted } = member;
+  const leave = await listRecords(workspace, memberFeed(id), 'leave');
+  for (const farmId of await ownFarms(workspace, member, farmIds)) {
+    const colleague = deleted ? { id, deleted } : colleagueOf(member, leave, farmId);
+    await writeCopy(workspace, addressOf('colleagues', farmId, id), colleague);
+  }
+}
+
+/** Someone who leaves has an ordinary account again, free to own a farm or join another team. */
+async function updateAccount(workspace, uid, member) {
+  const stays = member.userId === uid && !member.archived;
+  const { ownerId } = await readHead(workspace, memberFeed(member.id));
+  await setReader(workspace, memberFeed(member.id), uid, stays);
+  await editUser(workspace, uid, ({ memberId, employerId, ...user }) =>
+    stays
+      ? { ...user, role: member.role, name: member.name, memberId: member.id, employerId: ownerId }
+      : { ...user, role: 'owner' },
+  );
+  if (member.archived)
+    await writeRecord(workspace, addressOf('members', member.id), {
+      ...member,
+      userId: null,
+      invitedAddress: null,
+    });
+}
+
+/** Makes a person's role, access and tasks agree with their record, in the transaction that changed it. */
+export async function followMember(workspace, before, member) {
+  const farmIds = await ownFarms(
+    workspace,
+    member,
+    [before?.farmIds ?? [], member.farmIds ?? []].flat(),
+  );
+  const uid = member.userId ?? before?.userId;
+  await shareWithFarms(workspace, member, farmIds);
+  for (const farmId of farmIds) {
+    const works = worksOn(member, farmId);
+    const reads = works && member.role === 'supervisor' && member.userId === uid;
+    if (uid) await setReader(workspace, farmFeed(farmId), uid, reads);
+    if (before && works !== worksOn(before, farmId))
+      await copyTasks(workspace, farmId, { assigneeId: member.id });
+  }
+  if (uid) await updateAccount(workspace, uid, member);
+}

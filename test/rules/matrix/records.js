@@ -1,0 +1,101 @@
+import { newMember } from '../../../dev/sample/records.js';
+import { createFarm } from '../../../domain/changes/farmChanges.js';
+import { plantPalms } from '../../../domain/changes/palmChanges.js';
+import { recordChanges } from '../../../domain/changes/recordChanges.js';
+import { assignTask } from '../../../domain/changes/teamChanges.js';
+
+const DAY = '2026-01-05';
+const FARM = ['owner', 'supervisor'];
+const PERSON = ['owner', 'worker'];
+
+/**
+ * For each kind of record: who `reads` it; how the owner would `make` one with an id; the `bodies` of
+ * its other changes; and who besides the owner `may` make each change to the owner's record.
+ * Records about a person are the worker's. `at` is where the record ends up, if not where it was made.
+ * A record that holds a feed is tried on the `existing` one, since staff cannot see a new one.
+ */
+export function recordTable({ farm, palms, memberId }) {
+  const plain = (entity, holderId, fields) => (id) =>
+    recordChanges(entity).create(holderId, id, fields);
+  const task = (id) =>
+    assignTask(farm, { id, loggedAt: 1, title: 'Prune', due: DAY, assigneeId: memberId });
+  const member = (id) => newMember(id, { name: 'Another', farmIds: [farm.id] });
+  let year = 2000;
+
+  return {
+    farms: {
+      reads: FARM,
+      make: (id) => createFarm(id, { name: 'Another' }),
+      existing: farm.id,
+      bodies: { update: { fields: { palmValue: 1 } } },
+    },
+    palms: {
+      reads: FARM,
+      make: (id) => plantPalms(farm.id, id, [{ number: 99, lat: 25, lng: 49 }]),
+      bodies: {
+        update: { edits: [{ field: 'health', slots: [[0, 0]], value: 'sick' }] },
+        delete: { slots: [[0, 0]] },
+      },
+      may: { update: ['supervisor'] },
+    },
+    workEntries: {
+      reads: FARM,
+      make: plain('workEntries', farm.id, {
+        type: 'pruning',
+        date: DAY,
+        note: '',
+        loggedAt: 1,
+        palms,
+      }),
+      bodies: { update: { fields: { note: 'Changed' } }, attach: { palms }, detach: { palms } },
+      may: { create: ['supervisor'] },
+    },
+    tasks: {
+      reads: FARM,
+      make: task,
+      bodies: { update: { fields: { doneAt: 1 } } },
+      may: { create: ['supervisor'] },
+    },
+    assignments: {
+      reads: PERSON,
+      make: task,
+      at: memberId,
+      bodies: { update: { fields: { doneAt: 1 } } },
+      may: { update: ['worker'] },
+    },
+    colleagues: { reads: FARM, make: member, at: farm.id },
+    members: {
+      reads: PERSON,
+      make: member,
+      existing: memberId,
+      bodies: { update: { fields: { baseSalary: 9000 } } },
+    },
+    payItems: {
+      reads: PERSON,
+      make: plain('payItems', memberId, {
+        kind: 'bonus',
+        month: '2026-01',
+        amount: 5,
+        note: '',
+        currency: 'SAR',
+        farmIds: [],
+      }),
+      bodies: { update: { fields: { amount: 9000 } } },
+    },
+    documents: {
+      reads: PERSON,
+      make: plain('documents', memberId, { title: 'passport', expiresOn: DAY, photoPath: null }),
+      bodies: { update: { fields: { title: 'contract' } } },
+    },
+    leave: {
+      reads: PERSON,
+      make: (id) =>
+        plain('leave', memberId, {
+          type: 'sick',
+          from: `${(year += 1)}-01-01`,
+          to: `${year}-01-02`,
+        })(id),
+      bodies: { update: { fields: { type: 'annual' } } },
+    },
+  };
+}
