@@ -51,12 +51,12 @@ export function rowOrder(layout, startCorner) {
 
 // The only work done for each palm. It stays small and free of closures, for the engine to inline.
 function fillRun(palms, plane, { start, count, firstNumber, rowOrigin, stride, from, columnStep }) {
-  const [x, y] = rowOrigin;
-  const [strideX, strideY] = stride;
   for (let step = 0; step < count; step++) {
     const column = from + step * columnStep;
-    const { lat, lng } = plane.toDegrees(x + column * strideX, y + column * strideY);
-    palms[start + step] = { number: firstNumber + start + step, lat, lng };
+    const x = rowOrigin[0] + column * stride[0];
+    const rise = plane.riseAt(x, rowOrigin[1] + column * stride[1]);
+    const number = firstNumber + start + step;
+    palms[start + step] = { number, lat: plane.latAt(rise), lng: plane.lngAt(x, rise) };
   }
 }
 

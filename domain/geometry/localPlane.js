@@ -21,6 +21,7 @@ class LocalPlane {
     this.cos = cos;
     this.normalRadius = EQUATOR_RADIUS_M / Math.sqrt(squash);
     this.meridianRadius = (this.normalRadius * (1 - ECCENTRICITY_SQUARED)) / squash;
+    this.meridianCurvature = 1 / this.meridianRadius;
     this.meridianGrowth = (1.5 * ECCENTRICITY_SQUARED * sin * cos) / squash;
     this.parallelBend = sin / cos / (2 * this.normalRadius);
   }
@@ -38,14 +39,24 @@ class LocalPlane {
     return [x, meridianRadius * rise * (1 + meridianGrowth * rise) + parallelBend * x * x];
   }
 
+  // The way back is in three parts, so that a whole grid can take it with no object in between.
+
+  riseAt(x, y) {
+    const arc = (y - this.parallelBend * x * x) * this.meridianCurvature;
+    return arc * (1 - this.meridianGrowth * arc);
+  }
+
+  latAt(rise) {
+    return this.origin.lat + rise * DEGREES;
+  }
+
+  lngAt(x, rise) {
+    return this.origin.lng + (x / this.parallelRadius(rise)) * DEGREES;
+  }
+
   toDegrees(x, y) {
-    const { origin, meridianRadius, meridianGrowth, parallelBend } = this;
-    const arc = (y - parallelBend * x * x) / meridianRadius;
-    const rise = arc * (1 - meridianGrowth * arc);
-    return {
-      lat: origin.lat + rise * DEGREES,
-      lng: origin.lng + (x / this.parallelRadius(rise)) * DEGREES,
-    };
+    const rise = this.riseAt(x, y);
+    return { lat: this.latAt(rise), lng: this.lngAt(x, rise) };
   }
 }
 

@@ -50,14 +50,14 @@ export function createScanner(edges, standing, spansBarredAt) {
     for (let row = firstLineAfter(edgeList[0].top, spacingM); row <= lastRow; row++) {
       const v = lineAt(row, spacingM);
       const near = edgesNear(v);
-      const gaps = gapsBetween([
-        ...spansOutside(near, v),
-        ...spansBarredAt(v),
-        ...near.map((edge) => spanBesideEdge(edge, v, EDGE_CLEARANCE_M)),
-        ...near.map(([corner]) => spanNearPoint(corner, v, EDGE_CLEARANCE_M)),
-        ...palmsNear(v).map((palm) => spanNearPoint(palm, v, spacingM / 2)),
-      ]);
-      for (const [from, to] of gaps) {
+      const taken = spansOutside(near, v).concat(spansBarredAt(v));
+      for (const edge of near) {
+        taken.push(spanBesideEdge(edge, v, EDGE_CLEARANCE_M));
+        taken.push(spanNearPoint(edge[0], v, EDGE_CLEARANCE_M));
+      }
+      for (const palm of palmsNear(v)) taken.push(spanNearPoint(palm, v, spacingM / 2));
+
+      for (const [from, to] of gapsBetween(taken)) {
         const [first, last] = [firstLineAfter(from, spacingM), lastLineBefore(to, spacingM)];
         if (first > last) continue;
         runs.push({ row, first, last });

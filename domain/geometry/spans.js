@@ -20,8 +20,10 @@ export function spanNearPoint(point, v, reach) {
 
 /** The part of a row within reach of an edge's side. Its two ends are points. */
 export function spanBesideEdge([a, b], v, reach) {
-  const [du, dv, rise] = [b[0] - a[0], b[1] - a[1], v - a[1]];
-  const length = Math.hypot(du, dv);
+  const du = b[0] - a[0];
+  const dv = b[1] - a[1];
+  const rise = v - a[1];
+  const length = Math.sqrt(du * du + dv * dv);
   const nearLine = solve(dv, rise * du - reach * length, rise * du + reach * length);
   const betweenEnds = solve(du, -rise * dv, length * length - rise * dv);
   return [
