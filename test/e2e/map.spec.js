@@ -6,7 +6,7 @@ import { expect, signIn, words } from './support/fixtures.js';
 import { centredBox } from './support/map.js';
 import { colourOf, expectAt, FARM, placeOf, test, upTo } from './support/mapFixtures.js';
 import { openApp } from './support/phone.js';
-import { stroke } from './support/touch.js';
+import { coloursIn, stroke } from './support/touch.js';
 import { userOf } from './support/user.js';
 
 const t = words('en');
@@ -126,6 +126,7 @@ test('a changed outline cannot be saved with the old grid', async ({ page, map, 
   await map.generate(8);
   await map.step('boundary');
   await map.drag(NORTH_EAST, [-46, 0]);
+  await colourOf(map, [-40, -1.7]).toBe(MAP_COLOR.crossing);
   await map.step('palms');
   await expect(page.getByRole('alert')).toContainText(t('map.refusals.edges-cross'));
 
@@ -247,6 +248,7 @@ test('Arabic mirrors the controls and not the map', async ({ openPhone }) => {
   await map.tap(...FARM);
   await map.generate('٨');
   await map.drag(placeOf(1), [-33, 17]);
+  await colourOf(map, placeOf(1)).not.toBe(MAP_COLOR.palm);
 
   const pin = await map.pin(1).evaluate((element) => element.getBoundingClientRect().toJSON());
   const [x, y] = await map.pointAt([-33, 17]);
@@ -256,7 +258,11 @@ test('Arabic mirrors the controls and not the map', async ({ openPhone }) => {
   expect(await sideOf('map.nudge.west')).toBeLessThan(await sideOf('map.nudge.east'));
 });
 
-test('with no imagery the map says so, and the farm still draws', async ({ page, map, farm }) => {
+test('with no imagery the map says so, and palms still draw, move and show their numbers', async ({
+  page,
+  map,
+  farm,
+}) => {
   await page.evaluate(() => delete OffscreenCanvas.prototype.transferToImageBitmap);
   await farm.openBlank();
   await expect(page.getByText(t('map.noImagery'))).toBeVisible();
@@ -264,6 +270,16 @@ test('with no imagery the map says so, and the farm still draws', async ({ page,
   await map.generate(8);
   await colourOf(map, placeOf(25)).toBe(MAP_COLOR.palm);
   await colourOf(map, [45, 0]).toBe(MAP_COLOR.ground);
+  await map.drag(placeOf(5), [-1.5, 17]);
+  await colourOf(map, [-1.5, 17]).toBe(MAP_COLOR.palm);
+
+  const aroundPalm = async () => {
+    const [x, y] = await map.pointAt(placeOf(25));
+    return coloursIn(page, { x: x - 12, y, width: 24, height: 28 });
+  };
+  expect(await aroundPalm()).not.toContain(MAP_COLOR.number);
+  await map.zoomBy(1);
+  await expect.poll(aroundPalm).toContain(MAP_COLOR.number);
 });
 
 test('a map that fails to open can be opened again', async ({ page, map, farm }) => {

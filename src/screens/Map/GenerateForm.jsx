@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { crossingsOf } from '../../../domain/geometry/outline.js';
 import { withCornerAt } from '../../../domain/geometry/rings.js';
 import { parseNumber } from '../../../domain/numbers.js';
 import Button from '../../components/Button';
@@ -20,10 +21,9 @@ export default function GenerateForm({ editor, gridId, rings, kind, children }) 
   const { t } = useWords();
   const { plan, farm, grove, spacingText, carried, refusal } = editor;
   const [isAsking, setIsAsking] = useState(false);
-  const areas = useAreaFigures(
-    carried ? withCornerAt(rings, carried.corner, carried.position) : rings,
-    farm.region,
-  );
+  const live = carried ? withCornerAt(rings, carried.corner, carried.position) : rings;
+  // Edges that cross enclose no area worth a figure.
+  const areas = useAreaFigures(crossingsOf(live).length > 0 ? [[]] : live, farm.region);
   const spacingM = parseNumber(spacingText);
   const count = useMemo(
     () => countGenerated(plan, grove, gridId, spacingM),

@@ -20,18 +20,21 @@ export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
   await session.detach();
 }
 
-/** The colour on the screen at a point, as #rrggbb. */
-export async function colourAt(page, [x, y]) {
-  const png = await page.screenshot({
-    clip: { x: Math.floor(x), y: Math.floor(y), width: 1, height: 1 },
-  });
+/** The colours of the pixels in a box of the screen, as #rrggbb. */
+export async function coloursIn(page, clip) {
+  const png = await page.screenshot({ clip });
   const channels = await page.evaluate(
     async (bytes) => {
-      const context = new OffscreenCanvas(1, 1).getContext('2d');
-      context.drawImage(await createImageBitmap(new Blob([new Uint8Array(bytes)])), 0, 0);
-      return [...context.getImageData(0, 0, 1, 1).data.slice(0, 3)];
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      return [...context.getImageData(0, 0, image.width, image.height).data];
     },
     [...png],
   );
-  return `#${Buffer.from(channels).toString('hex')}`;
+  const pixels = Buffer.from(channels).toString('hex').match(/.{8}/g);
+  return pixels.map((rgba) => `#${rgba.slice(0, 6)}`);
 }
+
+export const colourAt = async (page, [x, y]) =>
+  (await coloursIn(page, { x: Math.floor(x), y: Math.floor(y), width: 1, height: 1 }))[0];
