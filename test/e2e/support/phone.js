@@ -21,7 +21,7 @@ export async function signIn(page, address = newAddress()) {
   const codeField = page.getByRole('textbox', { name: t('signIn.code') });
   await codeField.waitFor();
   await codeField.fill(await latestCode(parseAddress(address).value));
-  await page.getByRole('heading', { name: t('farms.title'), exact: true }).waitFor();
+  await page.getByRole('button', { name: t('account.title'), exact: true }).waitFor();
   return address;
 }
 
