@@ -7,7 +7,6 @@ import { useWords } from '../hooks/useWords.js';
 const START = Platform.select({ web: 'start', default: 'left' });
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
 const DIGITS = /( ?\d(?:[\d,.:]*\d)? ?| · )/;
-const SYSTEM_FONT = { fontFamily: 'System' };
 
 /** The font follows the text, so figures stay compact in Urdu and Arabic names read well in English. */
 export function scriptOf(text, language) {
@@ -16,12 +15,12 @@ export function scriptOf(text, language) {
 }
 
 // Nastaliq's own digits are too small to read in the sun.
-const withClearDigits = (text) =>
+const withClearDigits = (text, { bold }) =>
   text.split(DIGITS).map((part, index) =>
     index % 2 === 0 ? (
       part
     ) : (
-      <Text key={index} style={SYSTEM_FONT}>
+      <Text key={index} style={{ fontFamily: 'System', fontWeight: bold ? '700' : '400' }}>
         {part}
       </Text>
     ),
@@ -47,7 +46,9 @@ export default function AppText({
   };
   return (
     <Text dir={words.direction} style={[look, style]} {...rest}>
-      {script === 'ur' && typeof children === 'string' ? withClearDigits(children) : children}
+      {script === 'ur' && typeof children === 'string'
+        ? withClearDigits(children, TYPE[variant])
+        : children}
     </Text>
   );
 }

@@ -8,11 +8,13 @@ import Icon from './Icon';
 
 /** A day, YYYY-MM-DD, written out in the user's language. A tap opens the platform's own picker. */
 export default function DateField({ label, hint, error, style, ...picker }) {
-  const { format } = useWords();
+  const { t, format } = useWords();
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <View style={[inputBox(error), styles.box]}>
-        <AppText style={styles.day}>{picker.value ? format.shortDay(picker.value) : ''}</AppText>
+        <AppText style={styles.day}>
+          {picker.value ? format.shortDay(picker.value) : t('common.choose')}
+        </AppText>
         <Icon name="calendar-outline" size={20} />
         <DayPicker label={label} {...picker} />
       </View>

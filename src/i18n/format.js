@@ -31,7 +31,7 @@ export function createFormat(language) {
 
   /** Takes minor units. A whole amount goes without its decimals. */
   function money(minor, currency) {
-    const amount = fromMinor(minor, currency) || 0;
+    const amount = fromMinor(minor, currency);
     const digits = Number.isInteger(amount) ? 0 : digitsOf(currency);
     const options = {
       style: 'currency',
@@ -39,7 +39,12 @@ export function createFormat(language) {
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
     };
-    return isolate(formatter('NumberFormat', LANGUAGES[language].locale, options).format(amount));
+    const text = formatter('NumberFormat', LANGUAGES[language].locale, options).format(
+      Math.abs(amount),
+    );
+    return isolate(
+      amount < 0 ? text.replace(/\d[\d,.]*/, (figure) => leftToRight(`−${figure}`)) : text,
+    );
   }
 
   return {
