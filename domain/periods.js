@@ -10,6 +10,9 @@ export const yearOf = (day) => Number(day.slice(0, 4));
 
 export const monthOf = (day) => day.slice(0, 7);
 
+/** 1 for January, of a day or a month. */
+export const monthNumberOf = (day) => Number(day.slice(5, 7));
+
 export const addMonthsTo = (month, months) => monthOf(dayOf(addMonths(dateOf(month), months)));
 
 export const wholeYear = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });

@@ -25,11 +25,16 @@ export function findPalm(grove, id) {
 export const nextPalmNumber = (grove) =>
   [...grove.values()].reduce((top, block) => Math.max(top, block.topNumber), 0) + 1;
 
-function counterOf(field) {
+function livingSlots(block) {
+  const health = columnOf(block, 'health');
+  return standingSlots(block).filter((slot) => health[slot] !== 'dead');
+}
+
+function counterOf(field, slotsOf = standingSlots) {
   const add = (counts, value, count) => counts.set(value, (counts.get(value) ?? 0) + count);
   const countBlock = memoize((block) => {
     const values = columnOf(block, field);
-    return standingSlots(block).reduce((counts, slot) => add(counts, values[slot], 1), new Map());
+    return slotsOf(block).reduce((counts, slot) => add(counts, values[slot], 1), new Map());
   });
   return memoize((grove) => {
     const counts = new Map();
@@ -42,6 +47,7 @@ function counterOf(field) {
 
 export const countByHealth = counterOf('health');
 export const countByVariety = counterOf('variety');
+export const countLivingByPlantingDay = counterOf('plantedOn', livingSlots);
 
 /** `[{ variety, total }]`, largest first, with the spellings of one name counted together. */
 export const varietiesOf = memoize((grove) => totalByVariety(countByVariety(grove)));

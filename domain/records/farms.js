@@ -6,7 +6,7 @@ import { isPosition } from './palmFields.js';
 import { plainOperations } from './plainRecord.js';
 
 export const REGIONS = ['SA', 'EG', 'MA', 'IQ', 'other'];
-const SOIL_TYPES = ['sand', 'sandyLoam', 'loam', 'clay'];
+export const SOIL_TYPES = ['sand', 'sandyLoam', 'loam', 'clay'];
 
 const isCorner = (pair) =>
   Array.isArray(pair) && pair.length === 2 && isPosition({ lng: pair[0], lat: pair[1] });

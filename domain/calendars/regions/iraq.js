@@ -1,0 +1,343 @@
+import { FAO } from '../sources/fao.js';
+import { SOURCES } from '../sources/iraq.js';
+
+export const IRAQ = [
+  {
+    months: [1],
+    work: 'pestTreatment',
+    source: SOURCES.diwaniya,
+    onlyIn: 2026,
+    url: 'http://burathanews.com/arabic/news/469432',
+    text: {
+      en: 'In a campaign against borers, owners were told to spray the crown and fibre of sound palms',
+      ar: 'في حملة ضد الحفارات طُلب من أصحاب البساتين رش رأس النخيل السليم وليفه',
+      ur: 'گڑوؤں کے خلاف مہم میں صحت مند درختوں کی چوٹی اور ریشے پر سپرے کا کہا گیا',
+    },
+  },
+  {
+    months: [1],
+    work: 'weeding',
+    source: SOURCES.diyalaGrower,
+    url: 'https://www.anews.com.tr/gallery/life/date-harvest-begins-in-iraq',
+    text: {
+      en: 'Clear the ground, and start the winter’s work on the palms',
+      ar: 'نظّف الأرض وابدأ خدمة النخيل الشتوية',
+      ur: 'زمین صاف کریں اور درختوں پر سردیوں کا کام شروع کریں',
+    },
+  },
+  {
+    months: [1],
+    work: 'manuring',
+    text: {
+      en: 'Give manure, and trim frond bases',
+      ar: 'أضف السماد العضوي وكرّب النخيل',
+      ur: 'گوبر کی کھاد دیں اور تنے کی صفائی کریں',
+    },
+  },
+  {
+    months: [2],
+    work: 'pollenCollection',
+    source: SOURCES.maysanGrowers,
+    url: 'https://en.964media.com/34477/',
+    text: {
+      en: 'Start cutting male spathes',
+      ar: 'ابدأ قطع طلع الفحول',
+      ur: 'نر سیپیاں کاٹنا شروع کریں',
+    },
+  },
+  {
+    months: [2],
+    work: 'spineRemoval',
+    text: {
+      en: 'Remove spines, and look for spathe rot',
+      ar: 'أزل الأشواك وافحص الطلع بحثًا عن الخياس',
+      ur: 'کانٹے اتاریں اور سیپیوں میں سڑن کی جانچ کریں',
+    },
+  },
+  {
+    months: [3, 4, 5],
+    work: 'pollination',
+    source: SOURCES.maysanGrowers,
+    url: 'https://en.964media.com/34477/',
+    text: {
+      en: 'Pollination runs from March to May, with Ghanami the favoured male',
+      ar: 'يمتد التلقيح من مارس إلى مايو، والغنامي هو الفحل المفضل',
+      ur: 'زیرگی مارچ سے مئی تک ہوتی ہے اور غنامی پسندیدہ نر ہے',
+    },
+  },
+  {
+    months: [2, 3],
+    work: 'pollination',
+    source: FAO,
+    url: 'http://www.fao.org/docrep/006/y4360e/y4360e0f.htm',
+    text: { en: 'Palms are in flower', ar: 'يزهر النخيل', ur: 'درختوں پر پھول آتے ہیں' },
+  },
+  {
+    months: [4],
+    work: 'pestTreatment',
+    source: SOURCES.dubasStudy,
+    text: {
+      en: 'Dubas eggs hatch in the first week of April',
+      ar: 'يفقس بيض الدوباس في الأسبوع الأول من أبريل',
+      ur: 'ڈوباس کے انڈوں سے اپریل کے پہلے ہفتے میں بچے نکلتے ہیں',
+    },
+  },
+  {
+    months: [4],
+    work: 'pestTreatment',
+    source: SOURCES.mothStudy,
+    url: 'https://docslib.org/download/7872692/evaluation-of-the-sex-pheromone-efficiency-of-the-lesser-date-moth-batrachedra-amydraula-meyrick-lepidoptera-batrachedridae-in-baghdad-iraq',
+    text: {
+      en: 'Near Baghdad, lesser date moth reaches traps in the last week of April',
+      ar: 'قرب بغداد تظهر الحميرة في المصائد في الأسبوع الأخير من أبريل',
+      ur: 'بغداد کے قریب کھجور کا چھوٹا پروانہ اپریل کے آخری ہفتے میں پھندوں میں آتا ہے',
+    },
+  },
+  {
+    months: [4],
+    work: 'planting',
+    text: { en: 'Plant offshoots', ar: 'اغرس الفسائل', ur: 'زیر بچے لگائیں' },
+  },
+  {
+    months: [5],
+    work: 'pestTreatment',
+    source: SOURCES.karbala,
+    onlyIn: 2024,
+    url: 'https://ina.iq/208470--.html',
+    text: {
+      en: 'Ground spraying against dubas bug began on 9 May',
+      ar: 'بدأ الرش الأرضي ضد الدوباس في 9 مايو',
+      ur: 'ڈوباس کے خلاف زمینی سپرے 9 مئی کو شروع ہوا',
+    },
+  },
+  {
+    months: [5],
+    work: 'thinning',
+    text: {
+      en: 'Thin the fruit, and start the spring treatment for dubas bug',
+      ar: 'خفّ الثمار وابدأ المكافحة الربيعية للدوباس',
+      ur: 'چھدرائی کریں اور ڈوباس کا بہاریہ علاج شروع کریں',
+    },
+  },
+  {
+    months: [6],
+    work: 'pestTreatment',
+    source: SOURCES.ministry,
+    onlyIn: 2025,
+    url: 'https://najafnews.com/2025/06/حملة-شاملة-تستهدف-آفات-النخيل-في-ست-محا',
+    text: {
+      en: 'A campaign against dubas bug began in June',
+      ar: 'انطلقت حملة ضد الدوباس في يونيو',
+      ur: 'ڈوباس کے خلاف مہم جون میں شروع ہوئی',
+    },
+  },
+  {
+    months: [6],
+    work: 'pestTreatment',
+    source: SOURCES.karbala,
+    onlyIn: 2025,
+    url: 'https://ninanews.com/Website/News/Details?key=1232258',
+    text: {
+      en: 'People were told to move beehives, and keep livestock away, during aerial spraying',
+      ar: 'طُلب نقل خلايا النحل وإبعاد المواشي أثناء الرش الجوي',
+      ur: 'فضائی سپرے کے دوران شہد کے چھتے ہٹانے اور مویشی دور رکھنے کا کہا گیا',
+    },
+  },
+  {
+    months: [6],
+    work: 'pestTreatment',
+    source: SOURCES.basra,
+    onlyIn: 2024,
+    url: 'https://www.dhefafnews.com/2024/06/blog-post_12.html',
+    text: {
+      en: 'A campaign against fruit pests was over by 12 June',
+      ar: 'انتهت حملة ضد آفات الثمار بحلول 12 يونيو',
+      ur: 'پھل کے کیڑوں کے خلاف مہم 12 جون تک ختم ہوئی',
+    },
+  },
+  {
+    months: [6],
+    work: 'pestTreatment',
+    source: SOURCES.plantProtection,
+    onlyIn: 2021,
+    url: 'https://awla.news/وزارة-الزراعة-تعلن-انتهاء-حملات-مكافح',
+    text: {
+      en: 'A campaign against dubas bug ended on 10 June',
+      ar: 'انتهت حملة ضد الدوباس في 10 يونيو',
+      ur: 'ڈوباس کے خلاف مہم 10 جون کو ختم ہوئی',
+    },
+  },
+  {
+    months: [6],
+    work: 'pestTreatment',
+    source: SOURCES.karbala,
+    onlyIn: 'unknown',
+    url: 'https://964media.com/?p=164980',
+    text: {
+      en: 'A campaign against dust mite ran from mid-June',
+      ar: 'جرت حملة ضد حلم الغبار من منتصف يونيو',
+      ur: 'گرد والی جوؤں کے خلاف مہم وسط جون سے چلی',
+    },
+  },
+  {
+    months: [6],
+    work: 'bunchTying',
+    source: SOURCES.diyalaGrower,
+    url: 'https://www.anews.com.tr/gallery/life/date-harvest-begins-in-iraq',
+    text: {
+      en: 'Lower the bunches, and apply sulphur',
+      ar: 'دلِّ العذوق وعفّرها بالكبريت',
+      ur: 'گچھے جھکائیں اور گندھک چھڑکیں',
+    },
+  },
+  {
+    months: [7, 8],
+    work: 'rutabPicking',
+    source: SOURCES.maysanGrowers,
+    url: 'https://en.964media.com/38701/',
+    text: {
+      en: 'Maysan picks early varieties from July, and finer ones until late August',
+      ar: 'في ميسان تُجنى الأصناف المبكرة من يوليو والأجود حتى أواخر أغسطس',
+      ur: 'میسان میں اگیتی اقسام جولائی سے اور عمدہ اقسام اگست کے آخر تک چنی جاتی ہیں',
+    },
+  },
+  {
+    months: [7],
+    work: 'watering',
+    text: {
+      en: 'Watering is at its peak, and Basra has its first rutab',
+      ar: 'يبلغ الري ذروته وتظهر بواكير الرطب في البصرة',
+      ur: 'پانی کی ضرورت عروج پر ہوتی ہے اور بصرہ میں پہلی تازہ کھجور آتی ہے',
+    },
+  },
+  {
+    months: [8],
+    work: 'pestTreatment',
+    source: SOURCES.plantProtection,
+    onlyIn: 2021,
+    url: 'https://ashourland.net/2021/08/27/وزارة-الزراعة-تقوم-بحملة-وقائية-لحماي/',
+    text: {
+      en: 'The eggs of the autumn dubas brood were surveyed in late August',
+      ar: 'جرى مسح بيض الجيل الخريفي للدوباس في أواخر أغسطس',
+      ur: 'اگست کے آخر میں ڈوباس کی خزاں کی نسل کے انڈوں کا جائزہ لیا گیا',
+    },
+  },
+  {
+    months: [8],
+    work: 'harvest',
+    source: SOURCES.diyalaGrower,
+    url: 'https://www.anews.com.tr/gallery/life/date-harvest-begins-in-iraq',
+    text: { en: 'Picking starts', ar: 'يبدأ الجني', ur: 'چنائی شروع ہوتی ہے' },
+  },
+  {
+    months: [9],
+    work: 'harvest',
+    source: SOURCES.ministry,
+    url: 'https://arabkhabar.com/a/2978529',
+    text: {
+      en: 'The date harvest and the export season begin',
+      ar: 'يبدأ جني التمور وموسم التصدير',
+      ur: 'کھجور کی کٹائی اور برآمد کا موسم شروع ہوتا ہے',
+    },
+  },
+  {
+    months: [9],
+    work: 'planting',
+    text: {
+      en: 'Plant offshoots for the autumn',
+      ar: 'اغرس فسائل الخريف',
+      ur: 'خزاں کے زیر بچے لگائیں',
+    },
+  },
+  {
+    months: [10],
+    work: 'harvest',
+    text: { en: 'Harvest Zahidi', ar: 'اجنِ الزهدي', ur: 'زاہدی کی کٹائی کریں' },
+  },
+  {
+    months: [10],
+    work: 'harvest',
+    source: FAO,
+    url: 'http://www.fao.org/docrep/006/y4360e/y4360e0f.htm',
+    text: {
+      en: 'Dates ripen and are harvested',
+      ar: 'تنضج التمور وتُجنى',
+      ur: 'کھجوریں پکتی ہیں اور کٹائی ہوتی ہے',
+    },
+  },
+  {
+    months: [11],
+    work: 'pestTreatment',
+    source: SOURCES.karbala,
+    onlyIn: 2024,
+    url: 'https://najafnews.com/2024/11/كربلاء-تُطلق-حملةً-لمكافحة-أمراض-النخ',
+    text: {
+      en: 'Treatment to prevent spathe rot and frond blight began on 10 November',
+      ar: 'بدأت الوقاية من خياس الطلع ولفحة السعف في 10 نوفمبر',
+      ur: 'سیپیوں کی سڑن اور شاخوں کے جھلساؤ سے بچاؤ کا علاج 10 نومبر کو شروع ہوا',
+    },
+  },
+  {
+    months: [11],
+    work: 'weevilInspection',
+    source: SOURCES.diyala,
+    onlyIn: 2025,
+    url: 'https://almaalomah.me/news/115762/local/ديالى-تكشف-انطلاق-المرحلة-الثانية-لمكافحة-سرطان-النخيل?page=25',
+    text: {
+      en: 'The second round of a campaign against red palm weevil began',
+      ar: 'انطلقت المرحلة الثانية من حملة ضد السوسة الحمراء',
+      ur: 'سرخ سونڈی کے خلاف مہم کا دوسرا مرحلہ شروع ہوا',
+    },
+  },
+  {
+    months: [11],
+    work: 'pestTreatment',
+    source: SOURCES.dubasStudy,
+    text: {
+      en: 'Dubas bug lays its winter eggs from the second week of November',
+      ar: 'يضع الدوباس بيضه الشتوي من الأسبوع الثاني من نوفمبر',
+      ur: 'ڈوباس نومبر کے دوسرے ہفتے سے سردیوں کے انڈے دیتا ہے',
+    },
+  },
+  {
+    months: [11],
+    work: 'pruning',
+    text: {
+      en: 'Cut fruit stalks and dry fronds',
+      ar: 'اقطع العراجين والسعف اليابس',
+      ur: 'گچھوں کی ڈنڈیاں اور سوکھی شاخیں کاٹیں',
+    },
+  },
+  {
+    months: [12],
+    work: 'pestTreatment',
+    source: SOURCES.muthanna,
+    onlyIn: 2016,
+    url: 'https://www.wrkaanews.com/?p=1769',
+    text: {
+      en: 'Aerial spraying against frond blight was set for 15 December',
+      ar: 'حُدّد 15 ديسمبر للرش الجوي ضد لفحة السعف',
+      ur: 'شاخوں کے جھلساؤ کے خلاف فضائی سپرے 15 دسمبر کو طے ہوا',
+    },
+  },
+  {
+    months: [12],
+    work: 'manuring',
+    text: {
+      en: 'Plough, give manure, and clear the drains',
+      ar: 'احرث وأضف السماد العضوي ونظّف المبازل',
+      ur: 'ہل چلائیں، گوبر کی کھاد دیں اور نالیاں صاف کریں',
+    },
+  },
+  {
+    months: [],
+    work: 'weevilInspection',
+    source: SOURCES.najaf,
+    url: 'http://zerahnajaf.com/index.php?name=News&file=print&op=PrintPage&sid=542',
+    text: {
+      en: 'Check palms all year, and report any sign of red palm weevil to the local agriculture office at once',
+      ar: 'افحص النخيل طوال العام وأبلغ الشعبة الزراعية فورًا بأي علامة للسوسة الحمراء',
+      ur: 'سارا سال درخت جانچیں اور سرخ سونڈی کی کوئی علامت ہو تو فوراً مقامی زرعی دفتر کو بتائیں',
+    },
+  },
+];
