@@ -5,6 +5,10 @@ export const MAX_CORNERS = 1000;
 export const SPACING_M = { min: 1, max: 20 };
 export const MAX_NAME_LENGTH = 60;
 export const MAX_AMOUNT = 1e11;
+export const MAX_KG = 1e7;
+
+/** Keeps a harvest, with the palms that were edited alone, within Firestore's 1 MiB a document. */
+export const MAX_OWN_SHARES = 4000;
 
 /** Keeps a block of palms, each with a note of its own, within Firestore's 1 MiB a document. */
 export const MAX_NOTE_LENGTH = 500;

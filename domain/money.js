@@ -1,6 +1,7 @@
 import { Big } from 'big.js';
 import currencies from 'currency-codes';
-import { amountSchema } from './schemas.js';
+import { MAX_AMOUNT } from './limits.js';
+import { decimalSchema } from './schemas.js';
 
 // Records keep amounts as they were typed. Sums are made in whole minor units, so they are exact.
 
@@ -27,8 +28,4 @@ export const shareOf = (total, count, index) => {
 
 /** An amount as typed into a form: more than nothing, and no finer than its currency. */
 export const moneyInput = (currency) =>
-  amountSchema.positive().test({
-    skipAbsent: true,
-    test: (amount) => fromMinor(toMinor(amount, currency), currency) === amount,
-    message: () => ({ code: 'tooManyDecimals', max: digitsOf(currency) }),
-  });
+  decimalSchema(digitsOf(currency)).positive().max(MAX_AMOUNT);

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { dateOf, dayOf } from './days.js';
 
@@ -23,3 +24,14 @@ export const wholeMonth = (month) => ({
 });
 
 export const isInPeriod = (day, { from, to }) => from <= day && day <= to;
+
+export const overlapOf = (a, b) => ({
+  from: a.from > b.from ? a.from : b.from,
+  to: a.to < b.to ? a.to : b.to,
+});
+
+export function monthsFrom(first, last) {
+  if (first > last) return [];
+  const starts = eachMonthOfInterval({ start: dateOf(first), end: dateOf(last) });
+  return starts.map((start) => monthOf(dayOf(start)));
+}

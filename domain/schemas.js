@@ -41,6 +41,12 @@ export const idSchema = string()
   .matches(new RegExp(`^${ID_PATTERN}$`));
 export const numberSchema = number().transform(castTypedNumber).typeError(whyNotANumber);
 export const amountSchema = numberSchema.min(0).max(MAX_AMOUNT);
+export const decimalSchema = (max) =>
+  numberSchema.test({
+    skipAbsent: true,
+    test: (value) => Number(value.toFixed(max)) === value,
+    message: () => ({ code: 'tooManyDecimals', max }),
+  });
 export const nameSchema = string().trim().max(MAX_NAME_LENGTH);
 export const noteSchema = string().trim().max(MAX_NOTE_LENGTH);
 export const currencySchema = string().matches(/^[A-Z]{3}$/);

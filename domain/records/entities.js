@@ -1,4 +1,6 @@
+import { expenses, sales } from './books.js';
 import { farms } from './farms.js';
+import { harvests } from './harvests.js';
 import { documents, leave, members, payItems } from './members.js';
 import { palms } from './palms.js';
 import { assignments, colleagues, tasks } from './tasks.js';
@@ -8,6 +10,9 @@ const KINDS = {
   farms,
   palms,
   workEntries,
+  harvests,
+  sales,
+  expenses,
   tasks,
   colleagues,
   members,

@@ -3,7 +3,7 @@ import { exactly, idSchema } from '../schemas.js';
 export const tombstoneOf = ({ id }) => ({ id, deleted: true });
 
 /** Last write wins, field by field. */
-function mergeFields(record, { fields }, { stamp }) {
+export function mergeFields(record, { fields }, { stamp }) {
   const merged = { ...record, stamps: { ...record.stamps } };
   for (const [field, value] of Object.entries(fields)) {
     if (stamp < (merged.stamps[field] ?? '')) continue;

@@ -1,10 +1,12 @@
 import { newMember } from '../../../dev/sample/records.js';
+import { addExpense, addSale } from '../../../domain/changes/booksChanges.js';
 import { createFarm } from '../../../domain/changes/farmChanges.js';
 import { plantPalms } from '../../../domain/changes/palmChanges.js';
 import { recordChanges } from '../../../domain/changes/recordChanges.js';
 import { assignTask } from '../../../domain/changes/teamChanges.js';
 
 const DAY = '2026-01-05';
+const HARVEST = { kg: 20, grade: 'A', date: DAY };
 const FARM = ['owner', 'supervisor'];
 const PERSON = ['owner', 'worker'];
 
@@ -49,6 +51,26 @@ export function recordTable({ farm, palms, memberId }) {
       }),
       bodies: { update: { fields: { note: 'Changed' } }, attach: { palms }, detach: { palms } },
       may: { create: ['supervisor'] },
+    },
+    harvests: {
+      reads: FARM,
+      make: plain('harvests', farm.id, { ...HARVEST, loggedAt: 1, palms }),
+      bodies: {
+        update: { fields: { kg: 25 }, palms },
+        separate: { fields: { kg: 25 }, seen: HARVEST, palmId: `${Object.keys(palms)[0]}.0` },
+        detach: { palms },
+      },
+      may: { create: ['supervisor'] },
+    },
+    sales: {
+      reads: ['owner'],
+      make: (id) => addSale(farm.id, { id, date: DAY, kg: 20, unitPrice: 7 }),
+      bodies: { update: { fields: { unitPrice: 8 } } },
+    },
+    expenses: {
+      reads: ['owner'],
+      make: (id) => addExpense(farm.id, { id, date: DAY, category: 'water', amount: 50 }),
+      bodies: { update: { fields: { amount: 60 } }, reprice: { from: DAY, amount: 70 } },
     },
     tasks: {
       reads: FARM,

@@ -1,0 +1,40 @@
+import { object } from 'yup';
+import { MAX_AMOUNT } from '../limits.js';
+import { moneyInput } from '../money.js';
+import { EXPENSE_FIELDS, SALE_FIELDS } from '../records/books.js';
+import { daySchema, decimalSchema, pastDaySchema, withRule } from '../schemas.js';
+import { isRecurring } from './recurring.js';
+
+/** A price for a kilogram may be finer than its currency: only the sale's amount is rounded. */
+export const PRICE_DECIMALS = 4;
+
+export const saleInputs = (today) =>
+  object({
+    ...SALE_FIELDS,
+    date: pastDaySchema(today),
+    unitPrice: withRule(
+      decimalSchema(PRICE_DECIMALS).concat(SALE_FIELDS.unitPrice),
+      (price, { kg }) => price * kg > MAX_AMOUNT && 'totalTooBig',
+    ),
+  });
+
+export const expenseInputs = (currency, today) =>
+  object({
+    ...EXPENSE_FIELDS,
+    amount: moneyInput(currency).required(),
+    date: withRule(
+      EXPENSE_FIELDS.date,
+      (date, expense) => date > today && !isRecurring(expense) && 'futureDay',
+    ),
+    endsOn: withRule(
+      EXPENSE_FIELDS.endsOn,
+      (endsOn, expense) =>
+        isRecurring(expense) && endsOn && endsOn < expense.date && 'endsBeforeStart',
+    ),
+  });
+
+export const priceInputs = (cost, currency) =>
+  object({
+    amount: moneyInput(currency).required(),
+    from: withRule(daySchema.required(), (from) => from <= cost.date && 'priceBeforeStart'),
+  });

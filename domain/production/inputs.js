@@ -1,0 +1,33 @@
+import { object, string } from 'yup';
+import { MAX_KG } from '../limits.js';
+import { countPalmSet, intersectPalmSets } from '../palms/palmSet.js';
+import { selectionSchema, selectPalms } from '../palms/selection.js';
+import { HARVEST_FIELDS } from '../records/harvests.js';
+import { pastDaySchema, withRule } from '../schemas.js';
+import { palmsApart } from './harvests.js';
+import { totalKg, weightOf } from './weights.js';
+
+export const WEIGHED_PER = ['total', 'each'];
+
+/** What people say about a new harvest, or to correct the `harvest`. */
+export function harvestInputs(grove, today, harvest) {
+  const apart = harvest && !harvest.palmId ? palmsApart(harvest) : {};
+  const findReturning = (selection) =>
+    countPalmSet(intersectPalmSets(selectPalms(grove, selection).palms, apart)) > 0 &&
+    'leftHarvest';
+
+  function findWeightProblem(kg, { per, selection }) {
+    const { palms, count } = selectPalms(grove, selection);
+    const total = totalKg({ kg, per, palms });
+    if (total > MAX_KG) return 'totalTooBig';
+    return total > 0 && weightOf(total) < count && 'tooLightToShare';
+  }
+
+  return object({
+    selection: withRule(selectionSchema(grove), findReturning),
+    per: string().oneOf(WEIGHED_PER),
+    kg: withRule(HARVEST_FIELDS.kg, findWeightProblem),
+    grade: HARVEST_FIELDS.grade,
+    date: pastDaySchema(today),
+  });
+}
