@@ -1,6 +1,7 @@
 import { setOnPalms } from '../../domain/changes/palmChanges.js';
 import { MAP_COLOR, PALM_MARKS } from '../../src/constants/mapTheme.js';
 import { ZOOM } from '../../src/map/zoom.js';
+import { crewOnFarm } from '../support/crew.js';
 import { box, positionAt } from '../support/land.js';
 import { palmsNumbered } from '../support/work.js';
 import { expect, test } from './support/fixtures.js';
@@ -96,4 +97,11 @@ test('an area chosen on the map fills the palm selector, from the selector or fr
   await user.radio('palms.healths.watch').tap();
   await user.tap('bulk.applyTo', { count: 2 });
   await expect(user.page.getByRole('listitem').nth(1)).toHaveText('Watch2');
+});
+
+test('a supervisor sees the map and has no way to edit it', async ({ openPhone }) => {
+  const user = await atFarmHome(openPhone, (await crewOnFarm()).supervisor);
+  await user.tap('home.openMap');
+  await expect(user.button('map.pick.start')).toBeVisible();
+  await expect(user.button('map.edit')).toBeHidden();
 });
