@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import App from '../App.js';
 import { createServices } from '../src/services/createServices.js';
 import { connectFirebase } from '../src/services/firebase.js';
+import { createBilling } from './billing/createBilling.js';
 import DevMapCanvas from './map/DevMapCanvas.jsx';
 import { createMediaStore } from './media/createMediaStore.js';
 import NotificationTray from './notifier/NotificationTray.jsx';
@@ -22,6 +23,7 @@ const services = createServices({
   MapCanvas: DevMapCanvas,
   mediaStore: createMediaStore(`http://${host}:${ports.media}`),
   notifier,
+  billing: createBilling(firebase),
 });
 
 registerRootComponent(() => (

@@ -11,6 +11,12 @@ export const userFeed = (uid) => `user-${uid}`;
 
 export const holderOf = (feedId) => feedId.slice(feedId.indexOf('-') + 1);
 
+/** The holders of those of a user's `feeds` that are of one kind. */
+export const holdersOf = (feeds, feedOf) =>
+  Object.keys(feeds)
+    .filter((feedId) => feedId.startsWith(feedOf('')))
+    .map(holderOf);
+
 /** A feed is listed with the revision at which each of its collections last changed. */
 export const latestRevision = (revisions) => Math.max(0, ...Object.values(revisions));
 

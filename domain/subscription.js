@@ -17,6 +17,9 @@ export const PAID_TIERS = ['standard', 'premium'];
 
 export const startTrial = (now) => ({ tier: 'trial', expiresAt: now + TRIAL_MS });
 
+/** Staff work under their owner's. */
+export const subscriptionOf = (account) => account.teamSubscription ?? account.subscription;
+
 export const tierAt = ({ tier, expiresAt }, now) => (now < expiresAt ? tier : 'none');
 
 export const daysLeft = ({ expiresAt }, now) =>

@@ -3,6 +3,9 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { deleteAccount } from './account/deleteAccount.js';
+import { redeemPurchase } from './account/redeemPurchase.js';
+import { updateProfile } from './account/updateProfile.js';
 import { forSignedIn } from './forSignedIn.js';
 import { markOverdueTasks } from './scheduled/markOverdueTasks.js';
 import { warnOfExpiringDocuments } from './scheduled/warnOfExpiringDocuments.js';
@@ -17,14 +20,15 @@ import { refreshRole } from './team/refreshRole.js';
  *
  * - `mailer`: `{ send({ to, subject, text }) }`
  * - `sms`: `{ send({ to, text }) }`
+ * - `purchaseVerifier`: `{ verify(proof) }`, giving `{ purchaseId, tier, expiresAt }` if it is genuine
  * - `clock`: `{ now() }`, in milliseconds
  *
  * `send` rejects if the message was not accepted. Either sender may be absent.
  * `senderSecrets` names the secrets that they read, which only the functions that send are given.
  */
-export function createFunctions({ mailer, sms, clock, senderSecrets = [] }) {
+export function createFunctions({ senderSecrets = [], ...handedIn }) {
   const app = initializeApp();
-  const services = { mailer, sms, clock, db: getFirestore(app), auth: getAuth(app) };
+  const services = { ...handedIn, db: getFirestore(app), auth: getAuth(app) };
   const callable = (handler, options = {}) =>
     onCall(options, (request) => handler(services, request));
 
@@ -39,6 +43,10 @@ export function createFunctions({ mailer, sms, clock, senderSecrets = [] }) {
     inviteMember: callable(forSignedIn(inviteMember), sends),
     answerInvitation: callable(forSignedIn(answerInvitation)),
     refreshRole: callable(forSignedIn(refreshRole)),
+    updateProfile: callable(forSignedIn(updateProfile)),
+    redeemPurchase: callable(forSignedIn(redeemPurchase)),
+    deleteAccount: callable(forSignedIn(deleteAccount), { timeoutSeconds: 540 }),
+    readTime: callable(forSignedIn(({ clock }) => clock.now())),
     markOverdueTasks: scheduled(markOverdueTasks, { schedule: '5 * * * *' }),
     warnOfExpiringDocuments: scheduled(warnOfExpiringDocuments, {
       schedule: '0 6 * * *',

@@ -8,6 +8,10 @@ export const {
   inviteMember,
   answerInvitation,
   refreshRole,
+  updateProfile,
+  redeemPurchase,
+  deleteAccount,
+  readTime,
   markOverdueTasks,
   warnOfExpiringDocuments,
 } = createFunctions({

@@ -1,5 +1,6 @@
 import './noMetadataServer.js';
 import { createFunctions } from '../../functions/createFunctions.js';
+import { purchaseVerifier } from '../billing/shop.js';
 import { createInboxSenders } from '../inbox/senders.js';
 import { DEV_PORT, portsFrom } from '../stack/addresses.js';
 
@@ -12,9 +13,16 @@ export const {
   inviteMember,
   answerInvitation,
   refreshRole,
+  updateProfile,
+  redeemPurchase,
+  deleteAccount,
+  readTime,
   markOverdueTasks,
   warnOfExpiringDocuments,
 } = createFunctions({
   ...createInboxSenders(ports.smtp),
+  purchaseVerifier,
   clock: { now: Date.now },
 });
+
+export { devPurchase } from '../billing/shop.js';

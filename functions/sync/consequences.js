@@ -1,6 +1,7 @@
 import { addressOf } from '../../domain/changes/recordChanges.js';
-import { booksFeed, holderOf } from '../../domain/feeds.js';
+import { booksFeed, farmFeed, holderOf, holdersOf, PATH } from '../../domain/feeds.js';
 import { Refusal } from '../../domain/refusal.js';
+import { TIERS } from '../../domain/subscription.js';
 import { leaveProblem } from '../../domain/team/leave.js';
 import { followMember, shareWithFarms } from '../team/membership.js';
 import { checkAssignee, copyTask, copyTasks } from '../team/taskCopies.js';
@@ -18,6 +19,11 @@ async function endFeed(workspace, feedId) {
  */
 export const CONSEQUENCES = {
   farms: {
+    async check(workspace, { head, before }) {
+      const { subscription, feeds } = await workspace.get(PATH.user(head.ownerId));
+      const isFull = holdersOf(feeds, farmFeed).length >= TIERS[subscription.tier].farms;
+      if (!before && isFull) throw new Refusal('farmLimit');
+    },
     async follow(workspace, { change, before, after }) {
       if (after.deleted) {
         await copyTasks(workspace, after.id);

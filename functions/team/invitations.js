@@ -10,7 +10,7 @@ import { documentId } from '../signIn/documentId.js';
 import { reserveSend } from '../signIn/rateLimits.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { editUser, readHead, readRecord, writeRecord } from '../sync/records.js';
-import { followMember } from './membership.js';
+import { linkMember } from './membership.js';
 import { INVITATION } from './messages.js';
 import { refreshRole } from './refreshRole.js';
 
@@ -92,9 +92,7 @@ export async function answerInvitation(services, uid, { memberId, accept }) {
     if (Object.keys(user.feeds).some((feedId) => feedId !== userFeed(uid)))
       throw new Refusal('ownsFarms');
 
-    const joined = { ...member, userId: uid };
-    await writeRecord(workspace, place, joined);
-    await followMember(workspace, member, joined);
+    await linkMember(workspace, member, uid);
     return true;
   });
   if (accept && !stood) throw new Refusal('invitationGone');

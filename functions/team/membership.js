@@ -1,10 +1,11 @@
 import { addressOf } from '../../domain/changes/recordChanges.js';
-import { farmFeed, memberFeed } from '../../domain/feeds.js';
+import { farmFeed, holdersOf, memberFeed, PATH } from '../../domain/feeds.js';
 import { colleagueOf, worksOn } from '../../domain/team/colleague.js';
 import {
   editUser,
   listRecords,
   readHead,
+  readRecord,
   setReader,
   writeCopy,
   writeRecord,
@@ -35,10 +36,18 @@ export async function shareWithFarms(workspace, member, farmIds) {
 async function updateAccount(workspace, uid, member) {
   const stays = member.userId === uid && !member.archived;
   const { ownerId } = await readHead(workspace, memberFeed(member.id));
+  const teamSubscription = (await workspace.get(PATH.user(ownerId))).subscription;
   await setReader(workspace, memberFeed(member.id), uid, stays);
-  await editUser(workspace, uid, ({ memberId, employerId, ...user }) =>
+  await editUser(workspace, uid, ({ memberId, employerId, teamSubscription: earlier, ...user }) =>
     stays
-      ? { ...user, role: member.role, name: member.name, memberId: member.id, employerId: ownerId }
+      ? {
+          ...user,
+          role: member.role,
+          name: member.name,
+          memberId: member.id,
+          employerId: ownerId,
+          teamSubscription,
+        }
       : { ...user, role: 'owner' },
   );
   if (member.archived)
@@ -66,4 +75,19 @@ export async function followMember(workspace, before, member) {
       await copyTasks(workspace, farmId, { assigneeId: member.id });
   }
   if (uid) await updateAccount(workspace, uid, member);
+}
+
+/** Joins a member to an account, or with null parts them. */
+export async function linkMember(workspace, member, userId) {
+  const linked = { ...member, userId, invitedAddress: null };
+  await writeRecord(workspace, addressOf('members', member.id), linked);
+  await followMember(workspace, member, linked);
+}
+
+/** Those of an owner's members who use the app. */
+export async function joinedMembers(workspace, owner) {
+  const addresses = holdersOf(owner.feeds, memberFeed).map((id) => addressOf('members', id));
+  await workspace.load(addresses.map(PATH.record));
+  const members = await Promise.all(addresses.map((address) => readRecord(workspace, address)));
+  return members.filter((member) => member.userId);
 }

@@ -12,8 +12,10 @@ export default function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   kind = 'danger',
+  disabled,
   onConfirm,
   onClose,
+  children,
 }) {
   const { t } = useWords();
   const confirming = useAction(
@@ -26,13 +28,20 @@ export default function ConfirmSheet({
   const footer = (
     <>
       <Banner message={confirming.problem} />
-      <Button kind={kind} label={confirmLabel} busy={confirming.busy} onPress={confirming.run} />
+      <Button
+        kind={kind}
+        label={confirmLabel}
+        busy={confirming.busy}
+        disabled={disabled}
+        onPress={confirming.run}
+      />
       <Button kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
     </>
   );
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
       <AppText>{message}</AppText>
+      {children}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { COLOR, RADIUS, SPACE } from '../constants/theme.js';
+import { useLock } from '../hooks/useBarrier.js';
 import AppText from './AppText';
 
 /** The outlined box that every kind of input sits in. */
@@ -8,7 +9,7 @@ export const inputBox = (error) => [styles.box, error && styles.badBox];
 /** A label above a control, and its error or hint below. */
 export default function Field({ label, hint, error, style, children }) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, useLock() && styles.locked, style]}>
       {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {error ? (
@@ -23,6 +24,7 @@ export default function Field({ label, hint, error, style, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs + 2 },
+  locked: { pointerEvents: 'none' },
   box: {
     minHeight: 52,
     flexDirection: 'row',

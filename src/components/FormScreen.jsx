@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAction } from '../hooks/useAction.js';
+import { useLock } from '../hooks/useBarrier.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 import { useWords } from '../hooks/useWords.js';
 import Banner from './Banner';
@@ -19,6 +20,7 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
   const { t } = useWords();
   const navigation = useNavigation();
   const { writeHeld } = useUndoable();
+  const lock = useLock();
   const [leaving, setLeaving] = useState(null);
   const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { once: true });
   const finished = form.saved || deleting.done;
@@ -39,9 +41,9 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
     </>
   );
   return (
-    <Screen footer={footer} {...screen}>
+    <Screen footer={lock ?? footer} {...screen}>
       {children}
-      {deletion && (
+      {deletion && !lock && (
         <Button
           kind="plainDanger"
           icon="trash-outline"

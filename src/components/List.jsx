@@ -10,7 +10,12 @@ export default function List({ items, renderItem, header, empty, ...rest }) {
       data={items}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       ListHeaderComponent={
-        header ? <View style={[styles.item, styles.header]}>{header}</View> : null
+        header ? (
+          <View style={styles.header}>
+            {header}
+            <View />
+          </View>
+        ) : null
       }
       ListEmptyComponent={empty}
       initialNumToRender={8}
@@ -25,5 +30,6 @@ export default function List({ items, renderItem, header, empty, ...rest }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACE.lg, paddingBottom: ROOM_FOR_ADD_BUTTON },
   item: { paddingBottom: SPACE.md },
+  // An empty last child gives a gap below the header only if the header shows something.
   header: { gap: SPACE.md },
 });

@@ -1,4 +1,5 @@
 import { useAction } from '../hooks/useAction.js';
+import { useLock } from '../hooks/useBarrier.js';
 import { useServices } from '../hooks/useServices.js';
 import { useWords } from '../hooks/useWords.js';
 import Button from './Button';
@@ -15,6 +16,7 @@ export default function PhotoField({ label, value, onChange }) {
     if (uri) await onChange(await mediaStore.save(uri));
   });
   const removing = useAction(() => onChange(null));
+  if (useLock()) return value && <Photo path={value} label={label} />;
   if (!mediaStore) return null;
 
   const galleryKind = adding.error?.code === 'cameraDenied' ? 'main' : 'outline';

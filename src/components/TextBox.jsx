@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput } from 'react-native';
 import { fontStyle } from '../constants/fonts.js';
 import { COLOR, RADIUS, SPACE, TYPE } from '../constants/theme.js';
+import { useLock } from '../hooks/useBarrier.js';
 import { useWords } from '../hooks/useWords.js';
 import { scriptOf } from './AppText';
 
@@ -15,6 +16,7 @@ export default function TextBox({ label, value, onChange, ltr, ...rest }) {
     <TextInput
       aria-label={label}
       value={value}
+      readOnly={Boolean(useLock())}
       onChangeText={onChange}
       placeholderTextColor={COLOR.quiet}
       dir={ltr ? 'ltr' : 'auto'}

@@ -2,5 +2,5 @@ import { createContext, useContext } from 'react';
 
 export const SessionContext = createContext(null);
 
-/** `{ signIn, signOut }` */
+/** `{ signIn, signOut, deleteAccount }` */
 export const useSession = () => useContext(SessionContext);

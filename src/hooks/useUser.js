@@ -40,3 +40,5 @@ export const useMayMake = (changes) =>
   );
 
 export const useSyncStatus = (field) => useStore(useUser().sync, (status) => status[field]);
+
+export const useHasSynced = () => useStore(useUser().sync, ({ syncedAt }) => syncedAt !== null);

@@ -4,16 +4,23 @@ import { useEffect } from 'react';
 import { clearToasts } from '../components/toast.js';
 import { useSelector } from '../hooks/useUser.js';
 import { useWords } from '../hooks/useWords.js';
-import { ROUTES } from './routes.js';
+import { isForWriting, ROUTES } from './routes.js';
 import ScreenGuard from './ScreenGuard';
+import { useAccountUpkeep } from './useAccountUpkeep.js';
+import WriteGate from './WriteGate';
 
 const Stack = createNativeStackNavigator();
 
-const guard = (props) => <ScreenGuard {...props} />;
+const guard = ({ route, navigation, children }) => (
+  <ScreenGuard route={route} navigation={navigation}>
+    {isForWriting(route.name) ? <WriteGate route={route}>{children}</WriteGate> : children}
+  </ScreenGuard>
+);
 
 export default function RoleStack() {
   const { direction } = useWords();
   const role = useSelector((state) => state.account.role);
+  useAccountUpkeep();
   useEffect(() => clearToasts, []);
   return (
     <NavigationContainer key={role} direction={direction} documentTitle={{ enabled: false }}>

@@ -10,6 +10,7 @@ import PalmDetailScreen from '../screens/Palms/PalmDetailScreen';
 import PalmEditorScreen from '../screens/Palms/PalmEditorScreen';
 import PalmListScreen from '../screens/Palms/PalmListScreen';
 import PayEditorScreen from '../screens/Pay/PayEditorScreen';
+import SubscriptionScreen from '../screens/Subscription/SubscriptionScreen';
 import MyTasksScreen from '../screens/Tasks/MyTasksScreen';
 import TaskEditorScreen from '../screens/Tasks/TaskEditorScreen';
 import TasksScreen from '../screens/Tasks/TasksScreen';
@@ -44,6 +45,7 @@ const SUPERVISOR = {
 
 const OWNER = {
   ...SUPERVISOR,
+  Subscription: SubscriptionScreen,
   FarmEditor: FarmEditorScreen,
   MapDraw: MapDrawScreen,
   Team: TeamScreen,
@@ -55,3 +57,6 @@ const OWNER = {
 
 /** The routes that each role may open. The first is where it lands. */
 export const ROUTES = { owner: OWNER, supervisor: SUPERVISOR, worker: WORKER };
+
+export const isForWriting = (name) =>
+  name.endsWith('Editor') || ['MapDraw', 'BulkUpdate'].includes(name);

@@ -68,10 +68,12 @@ export function createBackend({ auth, db, functions }) {
       return (await call('applyOutbox', { installId })).verdicts;
     },
 
+    readTime: () => call('readTime'),
+
     async readUser(uid) {
       await requireUser(uid);
       const user = await settle(getDoc(doc(db, PATH.user(uid))));
-      if (!user.exists()) throw new Refusal('signedOut');
+      if (!user.exists()) throw new Refusal('accountDeleted');
       await matchClaimTo(user.get('role'));
       return user.data();
     },

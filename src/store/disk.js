@@ -10,20 +10,22 @@ function refuse() {
 export function openDisk(storage, owner) {
   const prefix = `sinwan/${FORMAT_VERSION}/${owner}/`;
   const keyOf = (name) => prefix + name;
+  const keysUnder = async (start) =>
+    (await storage.getAllKeys()).filter((key) => key.startsWith(start));
+
+  async function removeUnder(start) {
+    for (const key of await keysUnder(start)) await storage.removeItem(key);
+  }
+
   return {
     read: async (name) => JSON.parse(await storage.getItem(keyOf(name))),
     async readAll() {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      const pairs = await storage.multiGet(keys);
+      const pairs = await storage.multiGet(await keysUnder(prefix));
       return pairs.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]);
     },
     save: (name, value) => storage.setItem(keyOf(name), JSON.stringify(value)).catch(refuse),
     remove: (name) => storage.removeItem(keyOf(name)),
-    async removeFolder(folder) {
-      const keys = (await storage.getAllKeys()).filter((key) =>
-        key.startsWith(keyOf(`${folder}/`)),
-      );
-      for (const key of keys) await storage.removeItem(key);
-    },
+    removeFolder: (folder) => removeUnder(keyOf(`${folder}/`)),
+    clear: () => removeUnder(prefix),
   };
 }

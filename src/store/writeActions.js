@@ -1,13 +1,19 @@
 import { isValidChange, mayMakeChange } from '../../domain/changes/rules.js';
 import { MAX_WRITE_CHARACTERS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
+import { barrierTo } from './barrier.js';
 import { writeName } from './layout.js';
 import { inSendingOrder, numberChanges, withDependents } from './outbox.js';
 import { recordFor, withChanges } from './view.js';
 
 const isTooLarge = (changes) => JSON.stringify(changes).length > MAX_WRITE_CHARACTERS;
 
-function check({ account, feeds }, changes) {
+function check(state, changes, now) {
+  const { account, feeds } = state;
+  const addingFarm = changes.some(({ entity, op }) => entity === 'farms' && op === 'create');
+  const barrier = barrierTo(state, now, { addingFarm });
+  if (barrier) throw new Refusal(barrier);
+
   for (const change of changes) {
     if (!isValidChange(change)) throw new Refusal('invalid');
     const record = recordFor(feeds, change);
@@ -37,7 +43,7 @@ export function writeActions({ get, set, rebuild, disk, clock }) {
     async write(changes, { hold = false, undo = [] } = {}) {
       if (changes.length === 0) return undefined;
       if ([changes, undo].some(isTooLarge)) throw new Refusal('tooLarge');
-      check(get(), changes);
+      check(get(), changes, clock.now());
       const items = numberChanges(get(), changes);
       const after = Math.max(
         ...changes.map((change) => recordFor(get().feeds, change)?.updatedAt ?? 0),

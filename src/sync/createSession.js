@@ -20,6 +20,7 @@ export function createSession(services) {
       network.onReconnect(sync.syncNow),
       appState.onChange((inForeground) => (inForeground ? sync.resume() : sync.pause())),
     ];
+    sync.subscribe(({ problem }) => problem === 'accountDeleted' && forgetUser());
     sync.resume();
     const announce = (alerts, describe) => scheduleAlerts(store, services, alerts, describe);
     session.setState({ stage: 'signedIn', user: { store, sync, announce, listeners } });
@@ -33,6 +34,26 @@ export function createSession(services) {
     } catch {
       session.setState({ stage: 'failed' });
     }
+  }
+
+  async function signOut() {
+    const { store, sync, announce, listeners } = session.getState().user;
+    await phone.remove('session');
+    for (const listener of listeners) listener.remove();
+    sync.pause();
+    await announce([]);
+    await store.close();
+    session.setState({ stage: 'signedOut', user: null });
+    await backend.signOut();
+  }
+
+  /** For an account that no longer exists, whether this phone or another deleted it. */
+  function forgetUser() {
+    const { user } = session.getState();
+    if (!user) return undefined;
+    return (user.forgetting ??= signOut().then(
+      openDisk(storage, user.store.getState().account.uid).clear,
+    ));
   }
 
   return Object.assign(session, {
@@ -49,15 +70,11 @@ export function createSession(services) {
       await open(account);
     },
 
-    async signOut() {
-      const { store, sync, announce, listeners } = session.getState().user;
-      await phone.remove('session');
-      for (const listener of listeners) listener.remove();
-      sync.pause();
-      await announce([]);
-      await store.close();
-      session.setState({ stage: 'signedOut', user: null });
-      await backend.signOut();
+    signOut,
+
+    async deleteAccount() {
+      await backend.call('deleteAccount');
+      await forgetUser();
     },
   });
 }

@@ -1,7 +1,7 @@
-import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import { latestRevision } from '../../domain/feeds.js';
 import { ENTITIES, fromDocument } from '../../domain/records/entities.js';
+import { followAccount } from './followAccount.js';
 
 const FEEDS_AT_ONCE = 6;
 
@@ -33,11 +33,11 @@ async function pullFeed(store, backend, feedId, revisions) {
 }
 
 /** Brings the phone up to date. When nothing has changed, that is one read. */
-export async function pull(store, { backend }) {
+export async function pull(store, services) {
+  const { backend } = services;
   const { uid } = store.getState().account;
   const { feeds, ...profile } = await backend.readUser(uid);
-  const account = { ...profile, uid };
-  if (!isEqual(account, store.getState().account)) await store.saveAccount(account);
+  await followAccount(store, services, { ...profile, uid });
 
   await store.keepOnlyFeeds(Object.keys(feeds));
   const inTurn = pLimit(FEEDS_AT_ONCE);

@@ -96,8 +96,10 @@ test('a refused change says why, and can be retried or discarded', async ({ open
   await user.page.getByRole('button', { name: 'Discard' }).first().tap();
   await user.sees('sync.discardTitle');
   await user.tap('common.discard');
-  await expireAt(Date.now() + 1e9);
   await user.tap('common.retry');
+  await user.sees('problems.subscriptionLapsed');
+  await expireAt(Date.now() + 1e9);
+  await user.tap('sync.now');
   await user.sees('sync.allSent');
   await user.tap('common.close');
   await expect(user.shows('Retried')).toBeVisible();

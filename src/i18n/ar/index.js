@@ -16,6 +16,7 @@ import problems from './problems.json';
 import selector from './selector.json';
 import signIn from './signIn.json';
 import start from './start.json';
+import subscription from './subscription.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
 import team from './team.json';
@@ -40,6 +41,7 @@ export default {
   selector,
   signIn,
   start,
+  subscription,
   sync,
   tasks,
   team,

@@ -17,6 +17,7 @@ import {
 import { useWords } from '../../hooks/useWords.js';
 import { selectFarms } from '../../store/selectors.js';
 import HomeActions from '../Account/HomeActions';
+import RenewalNotice from '../Subscription/RenewalNotice';
 import InvitationCard from '../Team/InvitationCard';
 import FarmCard from './FarmCard';
 
@@ -56,7 +57,13 @@ export default function FarmsScreen({ navigation }) {
     <Screen bare title={t('farms.title')} actions={<HomeActions />}>
       <List
         items={farms}
-        header={invitation && <InvitationCard key={invitation.memberId} invitation={invitation} />}
+        header={
+          invitation ? (
+            <InvitationCard key={invitation.memberId} invitation={invitation} />
+          ) : (
+            <RenewalNotice />
+          )
+        }
         renderItem={(farm) => (
           <FarmCard
             farm={farm}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
 import { SPACE } from '../../constants/theme.js';
-import { useSelector, useSyncStatus } from '../../hooks/useUser.js';
+import { useHasSynced, useSelector, useSyncStatus } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { countPending, countRefused } from '../../store/selectors.js';
 import { badgeFor } from './badgeFor.js';
@@ -16,7 +16,7 @@ export default function SyncBadge() {
     refused: useSelector(countRefused),
     pending: useSelector(countPending),
     problem: useSyncStatus('problem'),
-    hasSynced: useSyncStatus('syncedAt') !== null,
+    hasSynced: useHasSynced(),
   });
 
   const status = t(key, { count });

@@ -13,6 +13,7 @@ import { useAccount, useSelector } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { selectPerson } from '../../store/teamSelectors.js';
 import HomeActions from '../Account/HomeActions';
+import RenewalNotice from '../Subscription/RenewalNotice';
 import TaskBody from './TaskBody';
 import { useProgress } from './useProgress.js';
 
@@ -55,7 +56,10 @@ export default function MyTasksScreen() {
         items={shown}
         initialNumToRender={3}
         header={
-          <Segments label={t('tasks.mine')} options={pages} value={page} onChange={setPage} />
+          <>
+            <RenewalNotice />
+            <Segments label={t('tasks.mine')} options={pages} value={page} onChange={setPage} />
+          </>
         }
         renderItem={(task) => <MyTask task={task} />}
         empty={

@@ -40,9 +40,6 @@ tour('sign-in, farms and sync', async ({ openPhone, language }) => {
   await inspect(page, 'sync');
   await user.tap('common.close');
 
-  await user.tap('account.title');
-  await inspect(page, 'account');
-  await user.back();
   await user.shows('North Grove').tap();
   await inspect(page, 'farm-home');
   await user.text('farms.details').tap();

@@ -1,9 +1,8 @@
 import { farmFeed, PATH } from '../../../domain/feeds.js';
-import { startTrial } from '../../../domain/subscription.js';
 import { applyBatch } from '../../../functions/sync/applyBatch.js';
 import { createWorkspace } from '../../../functions/sync/workspace.js';
 import { newId, openHeadlessPhone } from '../headlessPhone.js';
-import { manualClock } from './clock.js';
+import { DAY, manualClock } from './clock.js';
 
 const overTheWire = (value) => value && JSON.parse(JSON.stringify(value));
 
@@ -27,6 +26,7 @@ export function memoryServer() {
       for (const [path, document] of workspace.edits()) documents.set(path, document);
       return verdicts;
     },
+    readTime: async () => clock.now(),
     readUser: async (uid) => read(PATH.user(uid)),
     async readPage({ feedId, entity, after, pageSize }) {
       const news = under(PATH.collection(feedId, entity)).filter(
@@ -47,10 +47,14 @@ export function memoryServer() {
       const { uid, ...profile } = account;
       documents.set(PATH.user(uid), {
         ...profile,
-        subscription: startTrial(clock.now()),
+        subscription: { tier: 'premium', expiresAt: clock.now() + 1000 * DAY },
         feeds: {},
       });
       return account;
+    },
+    /** Phones learn of it only at their next pull. */
+    subscribe({ uid }, tier, days) {
+      documents.get(PATH.user(uid)).subscription = { tier, expiresAt: clock.now() + days * DAY };
     },
     setAccess({ uid }, farmId, granted) {
       const head = documents.get(PATH.feed(farmFeed(farmId)));

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { updateFarm } from '../../../domain/changes/farmChanges.js';
 import { editPalms, plantPalms } from '../../../domain/changes/palmChanges.js';
-import { PATH } from '../../../domain/feeds.js';
 import { newId, syncAll } from '../../support/headlessPhone.js';
 import { DAY } from '../../support/memory/clock.js';
 import { twoPhones } from '../../support/memory/twoPhones.js';
@@ -38,6 +37,7 @@ test('a refusal whose reply was lost is given again', async () => {
 async function afterLapse() {
   const { server, a, farmId } = await twoPhones();
   await a.write(updateFarm(farmId, { name: 'In time' }));
+  server.subscribe(a.account, 'trial', 30);
   await server.clock.advance(31 * DAY);
   const lateFarmId = await a.addFarm();
   await a.write(updateFarm(farmId, { palmValue: 5 }));
@@ -54,10 +54,10 @@ test('entries made before a lapse upload, and later ones wait on the phone', asy
   assert.equal(a.farm(lateFarmId).name, 'Late');
 });
 
-test('a retry also sends what depended on the refused write', async () => {
+test('a renewal sends what waited, and what depended on it', async () => {
   const { server, a, lateFarmId } = await afterLapse();
-  server.documents.get(PATH.user(a.account.uid)).subscription.expiresAt += 365 * DAY;
-  await a.store.retry(a.state().writes[0].id);
+  server.subscribe(a.account, 'premium', 365);
+  await a.pull();
   await a.push();
 
   const other = await server.openPhone(a.account);
@@ -77,8 +77,38 @@ test('a discard takes what depended on the refused write, and nothing else', asy
 test('an entry made in time is refused once 14 days have passed since the lapse', async () => {
   const { server, a, farmId } = await twoPhones();
   await a.write(updateFarm(farmId, { name: 'In time' }));
+  server.subscribe(a.account, 'trial', 30);
   await server.clock.advance(44 * DAY);
   await a.sync();
 
   assert.deepEqual(a.outbox(), ['subscriptionLapsed']);
+});
+
+test('a phone that knows of the lapse saves nothing, and still reads everything', async () => {
+  const { a, farmId } = await afterLapse();
+  await assert.rejects(a.write(updateFarm(farmId, { name: 'Too late' })), { code: 'renewFirst' });
+  assert.equal(a.palms(farmId).length, 10);
+});
+
+test('a clock that runs years ahead does not lock a paid-up farm', async () => {
+  const { a, farmId } = await twoPhones();
+  a.clockErrorMs = 2000 * DAY;
+  await a.sync();
+  await a.restart();
+  await a.write(updateFarm(farmId, { name: 'Saved' }));
+  await a.sync();
+  assert.deepEqual([a.farm(farmId).name, a.outbox()], ['Saved', []]);
+});
+
+test('Standard refuses a fourth farm on the phone and the server, and keeps those beyond it', async () => {
+  const { server, a, b } = await twoPhones();
+  const farmIds = [await a.addFarm(), await a.addFarm(), await a.addFarm()];
+  await a.sync();
+  server.subscribe(a.account, 'standard', 365);
+  await b.addFarm();
+  for (const farmId of farmIds) await a.write(updateFarm(farmId, { name: 'Kept' }));
+  await syncAll(a, b);
+
+  await assert.rejects(a.addFarm(), { code: 'farmLimit' });
+  assert.deepEqual([a.outbox(), b.outbox()], [[], ['farmLimit']]);
 });

@@ -81,6 +81,7 @@ test('a correction of the palms does not bring back one that another phone remov
 test('a refused deletion comes back with its reason', async () => {
   const { server, a, farmId, id, numbersOn } = await entryOnFivePalms();
   await deleteFrom(a, farmId, id, 2);
+  server.subscribe(a.account, 'trial', 30);
   await server.clock.advance(60 * DAY);
   await a.sync();
   assert.deepEqual(numbersOn(a), [1, 2, 3, 4, 5]);
