@@ -32,7 +32,8 @@ function buildApp() {
     apiKey: SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY,
     appId: SETTINGS.EXPO_PUBLIC_FIREBASE_APP_ID,
   });
-  return <App services={createServices({ firebase, MapCanvas })} />;
+  const mappingPhone = process.env.EXPO_PUBLIC_MAPPING_PHONE;
+  return <App services={createServices({ firebase, MapCanvas, mappingPhone })} />;
 }
 
 const app = buildApp();

@@ -24,6 +24,8 @@ const services = createServices({
   mediaStore: createMediaStore(`http://${host}:${ports.media}`),
   notifier,
   billing: createBilling(firebase),
+  // Browser tests share one bundle with no settings, and give a page its own before it loads.
+  mappingPhone: globalThis.mappingPhone ?? process.env.EXPO_PUBLIC_MAPPING_PHONE,
 });
 
 registerRootComponent(() => (

@@ -40,3 +40,6 @@ export function parseCoordinates(pasted) {
   const [lat, lng] = readPair(text) ?? readWithHemispheres(text) ?? [];
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
+
+/** Latitude first and to about a metre, as any map's search box takes it. */
+export const writeCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -7,6 +7,7 @@ import { plainOperations } from './plainRecord.js';
 
 export const REGIONS = ['SA', 'EG', 'MA', 'IQ', 'other'];
 export const SOIL_TYPES = ['sand', 'sandyLoam', 'loam', 'clay'];
+export const MAX_TOP_UP_PCT = 100;
 
 const isCorner = (pair) =>
   Array.isArray(pair) && pair.length === 2 && isPosition({ lng: pair[0], lat: pair[1] });
@@ -34,7 +35,7 @@ export const FARM_FIELDS = {
   region: string().oneOf(REGIONS).nullable().defined(),
   palmValue: amountSchema.nullable().defined(),
   soilType: string().oneOf(SOIL_TYPES).defined(),
-  topUpPct: numberSchema.min(0).max(100).defined(),
+  topUpPct: numberSchema.min(0).max(MAX_TOP_UP_PCT).defined(),
 };
 
 export const farms = {

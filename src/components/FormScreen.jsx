@@ -1,15 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useAction } from '../hooks/useAction.js';
 import { useLock } from '../hooks/useBarrier.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 import { useWords } from '../hooks/useWords.js';
 import Banner from './Banner';
 import Button from './Button';
-import ConfirmSheet from './ConfirmSheet';
 import Screen from './Screen';
-
-const GOING_BACK = ['GO_BACK', 'POP'];
+import UnsavedGuard from './UnsavedGuard';
 
 /**
  * The screen around a `useForm`: a pinned save button, and a question before typing is thrown away.
@@ -21,13 +19,8 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
   const navigation = useNavigation();
   const { writeHeld } = useUndoable();
   const lock = useLock();
-  const [leaving, setLeaving] = useState(null);
   const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { once: true });
   const finished = form.saved || deleting.done;
-
-  usePreventRemove(form.dirty && !finished, ({ data: { action } }) =>
-    GOING_BACK.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
-  );
 
   const leave = useEffectEvent(() => (onSaved ?? navigation.goBack)());
   useEffect(() => {
@@ -51,16 +44,7 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
           onPress={deleting.run}
         />
       )}
-      {leaving && (
-        <ConfirmSheet
-          title={t('common.unsavedTitle')}
-          message={t('common.unsavedMessage')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      <UnsavedGuard when={form.dirty && !finished} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Field, { inputBox } from './Field';
 import IconButton from './IconButton';
 
-export default function MonthStepper({ label, value, onChange, error }) {
+export default function MonthStepper({ label, title, value, onChange, error }) {
   const { t, format } = useWords();
   const step = (months) => onChange(addMonthsTo(value, months));
   return (
@@ -17,7 +17,7 @@ export default function MonthStepper({ label, value, onChange, error }) {
           onPress={() => step(-1)}
         />
         <AppText variant="strong" centered style={styles.month}>
-          {format.month(value)}
+          {title ?? format.month(value)}
         </AppText>
         <IconButton icon="chevron-forward" label={t('common.nextMonth')} onPress={() => step(1)} />
       </View>

@@ -34,7 +34,11 @@ export default function Sheet({ title, subtitle, onClose, footer, children }) {
               </View>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}

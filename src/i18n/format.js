@@ -28,6 +28,7 @@ export function createFormat(language) {
   const date = (moment, options) =>
     formatter('DateTimeFormat', LANGUAGES[language].locale, options).format(moment);
   const shortDay = (day) => date(dateOf(day), { day: 'numeric', month: 'short', year: 'numeric' });
+  const yearlyDay = (day) => date(dateOf(day), { day: 'numeric', month: 'short' });
 
   /** Takes minor units. A whole amount goes without its decimals. */
   function money(minor, currency) {
@@ -60,6 +61,12 @@ export function createFormat(language) {
     day: (day) => date(dateOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
     shortDay,
     period: ({ from, to }) => `${shortDay(from)} – ${shortDay(to)}`,
+    /** These three leave out the year, for what comes round every year. January is 1. */
+    yearlyDay,
+    yearlyPeriod: ({ from, to }) => `${yearlyDay(from)} – ${yearlyDay(to)}`,
+    monthName: (monthNumber, month = 'long') =>
+      date(new Date(2000, monthNumber - 1, 15), { month }),
+    percent: (value) => leftToRight(`${number(value)}%`),
     moment: (time) =>
       date(time, {
         day: 'numeric',

@@ -1,5 +1,7 @@
 import AccountScreen from '../screens/Account/AccountScreen';
 import AlertsScreen from '../screens/Alerts/AlertsScreen';
+import CalendarScreen from '../screens/Calendar/CalendarScreen';
+import CalendarYearScreen from '../screens/Calendar/CalendarYearScreen';
 import FarmHomeScreen from '../screens/FarmHome/FarmHomeScreen';
 import FarmEditorScreen from '../screens/Farms/FarmEditorScreen';
 import FarmsScreen from '../screens/Farms/FarmsScreen';
@@ -20,6 +22,10 @@ import LeaveEditorScreen from '../screens/Team/LeaveEditorScreen';
 import PersonEditorScreen from '../screens/Team/PersonEditorScreen';
 import PersonScreen from '../screens/Team/PersonScreen';
 import TeamScreen from '../screens/Team/TeamScreen';
+import MappingRequestScreen from '../screens/Tools/MappingRequestScreen';
+import ToolsScreen from '../screens/Tools/ToolsScreen';
+import WaterEditorScreen from '../screens/Water/WaterEditorScreen';
+import WaterScreen from '../screens/Water/WaterScreen';
 import WorkEditorScreen from '../screens/Work/WorkEditorScreen';
 import WorkLogScreen from '../screens/Work/WorkLogScreen';
 
@@ -41,6 +47,11 @@ const SUPERVISOR = {
   Tasks: TasksScreen,
   TaskEditor: TaskEditorScreen,
   Team: ColleaguesScreen,
+  Water: WaterScreen,
+  Calendar: CalendarScreen,
+  CalendarYear: CalendarYearScreen,
+  Tools: ToolsScreen,
+  MappingRequest: MappingRequestScreen,
 };
 
 const OWNER = {
@@ -48,6 +59,7 @@ const OWNER = {
   Subscription: SubscriptionScreen,
   FarmEditor: FarmEditorScreen,
   MapDraw: MapDrawScreen,
+  Water: WaterEditorScreen,
   Team: TeamScreen,
   PersonEditor: PersonEditorScreen,
   PayEditor: PayEditorScreen,

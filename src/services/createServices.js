@@ -4,10 +4,12 @@ import { getLocales } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import { customRandom } from 'nanoid';
 import { AppState } from 'react-native';
+import { parseAddress } from '../../domain/address.js';
 import { ID_ALPHABET, ID_LENGTH } from '../../domain/schemas.js';
 import { createBackend } from './backend.js';
 import { clock } from './clock.js';
 import { location } from './location.js';
+import { otherApps } from './otherApps.js';
 import { photos } from './photos.js';
 import { becomeSoleInstance } from './soleInstance';
 
@@ -21,6 +23,11 @@ const appState = {
     AppState.addEventListener('change', (state) => listener(state === 'active')),
 };
 
+function phoneNumberIn(setting) {
+  const { kind, value } = parseAddress(setting);
+  return kind === 'phone' ? value : undefined;
+}
+
 /**
  * Everything outside the app, in one object. An entry point hands in `firebase`, the `MapCanvas`, and
  * any of these interfaces. Whatever needs one that is absent is not offered.
@@ -31,8 +38,9 @@ const appState = {
  *   price as text. `purchase(tier)` and `restore()` resolve to a proof for the server, or null.
  * - `notifier`: `schedule(at, title, body)` resolves to an id for `cancel(id)`, fires at once if `at`
  *   (in milliseconds) has come, and rejects if notifications are denied.
+ * - `mappingPhone`: the number, with its country code, to which mapping requests are addressed.
  */
-export function createServices({ firebase, ...handedIn }) {
+export function createServices({ firebase, mappingPhone, ...handedIn }) {
   return {
     backend: createBackend(firebase),
     storage: AsyncStorage,
@@ -43,6 +51,8 @@ export function createServices({ firebase, ...handedIn }) {
     appState,
     location,
     photos,
+    otherApps,
+    mappingPhone: phoneNumberIn(mappingPhone),
     becomeSoleInstance,
     ...handedIn,
   };

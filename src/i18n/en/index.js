@@ -1,6 +1,7 @@
 import account from './account.json';
 import alerts from './alerts.json';
 import bulk from './bulk.json';
+import calendar from './calendar.json';
 import common from './common.json';
 import currencies from './currencies.json';
 import documents from './documents.json';
@@ -20,12 +21,15 @@ import subscription from './subscription.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
 import team from './team.json';
+import tools from './tools.json';
+import water from './water.json';
 import work from './work.json';
 
 export default {
   account,
   alerts,
   bulk,
+  calendar,
   common,
   currencies,
   documents,
@@ -45,5 +49,7 @@ export default {
   sync,
   tasks,
   team,
+  tools,
+  water,
   work,
 };

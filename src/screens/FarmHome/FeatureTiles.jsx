@@ -1,13 +1,19 @@
 import Row from '../../components/Row';
+import CalendarTile from '../Calendar/CalendarTile';
 import TasksTile from '../Tasks/TasksTile';
 import TeamTile from '../Team/TeamTile';
+import ToolsTile from '../Tools/ToolsTile';
+import WaterTile from '../Water/WaterTile';
 
 /** Each tile takes the `farmId`, and `onOpen(route)`. */
 export default function FeatureTiles(tile) {
   return (
     <Row wrap align="stretch">
+      <WaterTile {...tile} />
       <TasksTile {...tile} />
       <TeamTile {...tile} />
+      <CalendarTile {...tile} />
+      <ToolsTile {...tile} />
     </Row>
   );
 }

@@ -53,9 +53,9 @@ export async function atFarmHome(openPhone, desk, options) {
 }
 
 /** An owner's headless phone, the `desk`, with a farm that is already uploaded. */
-export async function deskWithFarm(palms = 20) {
+export async function deskWithFarm(palms = 20, fields) {
   const desk = await emulatorPhone();
-  const farmId = await desk.addFarm(palms);
+  const farmId = await desk.addFarm(palms, fields);
   await desk.sync();
   return { desk, farmId };
 }

@@ -1,0 +1,51 @@
+import Slider from '@react-native-community/slider';
+import { Platform, StyleSheet, View } from 'react-native';
+import { COLOR, TARGET } from '../constants/theme.js';
+import { useWords } from '../hooks/useWords.js';
+import Field, { inputBox } from './Field';
+import IconButton from './IconButton';
+
+/** A whole number from 0 to `max`: a slider to get near it, and a button at each end to be exact. */
+export default function SliderField({ label, valueText, hint, error, max, value, onChange }) {
+  const { t, isRtl } = useWords();
+  return (
+    <Field label={`${label}: ${valueText}`} hint={hint} error={error}>
+      <View style={inputBox(error)}>
+        <IconButton
+          icon="remove"
+          label={t('common.less')}
+          disabled={value <= 0}
+          onPress={() => onChange(Math.ceil(value) - 1)}
+        />
+        <Slider
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={valueText}
+          // A browser mirrors the track but not the pointer, so only there is it turned round.
+          inverted={isRtl && Platform.OS === 'web'}
+          tapToSeek
+          step={1}
+          maximumValue={max}
+          value={value}
+          onValueChange={onChange}
+          minimumTrackTintColor={COLOR.frond}
+          maximumTrackTintColor={COLOR.outline}
+          thumbTintColor={COLOR.forest}
+          style={styles.slider}
+        />
+        <IconButton
+          icon="add"
+          label={t('common.more')}
+          disabled={value >= max}
+          onPress={() => onChange(Math.floor(value) + 1)}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { flex: 1, height: TARGET },
+});
