@@ -2,25 +2,34 @@ import { StyleSheet, View } from 'react-native';
 import { COLOR, SPACE } from '../constants/theme.js';
 import AppText from './AppText';
 import Row from './Row';
+import Touchable from './Touchable';
 
 const ROOM_FOR_LARGE_DIGITS = 18;
 
-/** A row of `{ value, label }` figures, parted by hairlines. */
+/** A row of `{ value, label, onPress? }` figures, parted by hairlines. */
 export default function Figures({ figures, style }) {
   const longest = Math.max(...figures.map(({ value }) => String(value).length));
   const variant = longest * figures.length > ROOM_FOR_LARGE_DIGITS ? 'section' : 'heading';
   return (
     <Row gap={0} align="stretch" style={style}>
-      {figures.map(({ value, label }, index) => (
-        <View key={label} accessible style={[styles.figure, index > 0 && styles.parted]}>
-          <AppText variant={variant} centered>
-            {value}
-          </AppText>
-          <AppText variant="caption" centered>
-            {label}
-          </AppText>
-        </View>
-      ))}
+      {figures.map(({ value, label, onPress }, index) => {
+        const Box = onPress ? Touchable : View;
+        return (
+          <Box
+            key={label}
+            accessible
+            onPress={onPress}
+            style={[styles.figure, index > 0 && styles.parted]}
+          >
+            <AppText variant={variant} centered>
+              {value}
+            </AppText>
+            <AppText variant="caption" centered>
+              {label}
+            </AppText>
+          </Box>
+        );
+      })}
     </Row>
   );
 }

@@ -1,25 +1,24 @@
-import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme.js';
 import Choice from './Choice';
 import Row from './Row';
 
+const GAP_PERCENT = 3;
+
 /** A few equal tiles, of which one is chosen: `{ value, label, icon?, disabled?, language? }`. */
 export default function Segments({ label, options, value, onChange }) {
+  // A tile widens, and the row wraps, before a word is broken.
+  const tile = { flexGrow: 1, minWidth: `${100 / options.length - GAP_PERCENT}%` };
   return (
-    <Row role="radiogroup" aria-label={label} gap={SPACE.sm} align="stretch">
+    <Row wrap role="radiogroup" aria-label={label} gap={SPACE.sm} align="stretch">
       {options.map(({ value: own, ...option }) => (
         <Choice
           key={own}
           chosen={own === value}
           onPress={() => onChange(own)}
-          style={styles.tile}
+          style={tile}
           {...option}
         />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flex: 1 },
-});

@@ -13,6 +13,7 @@ export const COLOR = {
   backdrop: 'rgba(0, 0, 0, 0.5)',
   sand: '#e6d8b8',
   soil: '#cdb98e',
+  tilled: '#b39c70',
 };
 
 /** Text on a pale fill. Every pair keeps a contrast of 4.5. */

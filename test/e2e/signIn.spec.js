@@ -1,5 +1,4 @@
 import {
-  expect,
   latestCode,
   newAddress,
   newPhoneNumber,

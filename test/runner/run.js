@@ -24,6 +24,14 @@ const SUITES = {
     // One file at a time, since they share a database.
     run: (args) => nodeTest(['rules', 'functions', 'sync'], ['--test-concurrency=1', ...args]),
   },
+  screenshots: {
+    emulators: true,
+    app: true,
+    run: (args) =>
+      launch('playwright', ['test', '--grep', 'tour:', ...args], {
+        env: { SCREENSHOTS: inProject('.data/screenshots') },
+      }),
+  },
   exports: { run: (args) => nodeTest(['exports'], args) },
   e2e: { emulators: true, app: true, run: (args) => launch('playwright', ['test', ...args]) },
 };

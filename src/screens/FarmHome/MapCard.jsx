@@ -10,9 +10,10 @@ import Figures from '../../components/Figures';
 import Touchable from '../../components/Touchable';
 import { SPACE } from '../../constants/theme.js';
 import { useContentWidth } from '../../hooks/useContentWidth.js';
-import { useGrove, useIsOwner } from '../../hooks/useUser.js';
+import { useGrove, useIsOwner, useSelector } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import FarmPlan from '../Farms/FarmPlan';
+import { draftNameOf } from '../Map/editor/draft.js';
 import { useAreaFigures } from '../Map/useAreaFigures.js';
 
 const PLAN_HEIGHT = 140;
@@ -24,7 +25,8 @@ export default function MapCard({ farm }) {
   const grove = useGrove(farm.id);
   const width = useContentWidth();
   const [area] = useAreaFigures(farm.boundary ? toRings(farm.boundary) : [[]], farm.region);
-  const open = (route) => navigation.navigate(route, { farmId: farm.id });
+  const open = (route, params) => navigation.navigate(route, { farmId: farm.id, ...params });
+  const hasDraft = useSelector(({ drafts }) => Boolean(drafts[draftNameOf(farm.id)]));
 
   if (!farm.boundary) {
     return (
@@ -34,7 +36,12 @@ export default function MapCard({ farm }) {
           title={t('farms.notMapped')}
           message={t(isOwner ? 'home.traceMessage' : 'home.ownerTraces')}
         >
-          {isOwner && <Button label={t('home.trace')} onPress={() => open('MapDraw')} />}
+          {isOwner && (
+            <Button
+              label={t(hasDraft ? 'home.carryOn' : 'home.trace')}
+              onPress={() => open('MapDraw')}
+            />
+          )}
         </EmptyState>
       </Card>
     );
@@ -42,10 +49,16 @@ export default function MapCard({ farm }) {
 
   const health = countByHealth(grove);
   const figures = [
-    { value: format.number(countPalms(grove)), label: t('home.palms') },
+    {
+      value: format.number(countPalms(grove)),
+      label: t('home.palms'),
+      onPress: () => open('PalmList'),
+    },
     {
       value: format.number((health.get('watch') ?? 0) + (health.get('sick') ?? 0)),
       label: t('home.needCare'),
+      onPress: () =>
+        open('PalmList', { health: ['sick', 'watch'].find((state) => health.has(state)) }),
     },
     area,
   ];

@@ -28,7 +28,7 @@ export default function FarmCard({ farm, onPress }) {
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="title">{farm.name}</AppText>
+        <AppText variant="section">{farm.name}</AppText>
         <AppText variant="detail">
           {farm.boundary
             ? t('common.palmCount', { count: countPalms(grove) })

@@ -7,16 +7,17 @@ import { planPaths } from './planPaths.js';
 export default memo(function FarmPlan({ boundary, grove, width, height }) {
   const rowsId = useId();
   const { outline, rowAngle, radius, healthy, ailing } = planPaths(boundary, grove, width, height);
-  const fronds = { strokeWidth: radius * 0.36, strokeLinecap: 'round' };
+  const shadow = `translate(${radius * 0.25} ${radius * 0.25})`;
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Rect width={width} height={height} fill={COLOR.sand} />
+      <Rect width={width} height={height} fill={COLOR.soil} />
+      <Path d={outline} fill="none" stroke={COLOR.sand} strokeWidth={12} strokeLinejoin="round" />
       <Path
         d={outline}
-        fill={COLOR.limeTint}
+        fill={COLOR.tilled}
         fillRule="evenodd"
-        stroke={COLOR.frond}
-        strokeWidth={1.5}
+        stroke={COLOR.lime}
+        strokeWidth={2}
         strokeLinejoin="round"
       />
       {rowAngle !== undefined && (
@@ -29,14 +30,15 @@ export default memo(function FarmPlan({ boundary, grove, width, height }) {
               patternUnits="userSpaceOnUse"
               patternTransform={`rotate(${rowAngle})`}
             >
-              <Circle cx={2.5} cy={2.5} r={1.5} fill={COLOR.frond} />
+              <Circle cx={2.5} cy={2.5} r={1.9} fill={TONE.good.ink} />
             </Pattern>
           </Defs>
           <Path d={outline} fill={`url(#${rowsId})`} fillRule="evenodd" />
         </>
       )}
-      {healthy ? <Path d={healthy} stroke={TONE.good.ink} {...fronds} /> : null}
-      {ailing ? <Path d={ailing} stroke={TONE.bad.ink} {...fronds} /> : null}
+      {healthy ? <Path d={healthy} transform={shadow} fill={COLOR.forest} opacity={0.25} /> : null}
+      {healthy ? <Path d={healthy} fill={TONE.good.ink} /> : null}
+      {ailing ? <Path d={ailing} fill={TONE.bad.ink} /> : null}
     </Svg>
   );
 });

@@ -5,18 +5,20 @@ import { columnOf } from '../../../domain/palms/block.js';
 import { countPalms, listPalms } from '../../../domain/palms/grove.js';
 
 const MARGIN = 8;
-const MOST_DRAWN = 600;
-const LARGEST_CROWN = 8;
+const SMALLEST_CROWN = 3;
+const LARGEST_CROWN = 12;
 
-// Eight fronds, as four strokes through the crown's centre.
-const FROND_ANGLES = [0.2, 1, 1.8, 2.6];
+// Ten fronds, as five lenses through the crown's centre.
+const FROND_ANGLES = [0.1, 0.73, 1.36, 1.99, 2.62];
 
 const at = (x, y) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
-function crownPath([x, y], radius) {
+/** A crown as relative moves, so that one drawing serves every palm. */
+function crownPath(radius) {
   return FROND_ANGLES.map((angle) => {
-    const [dx, dy] = [radius * Math.cos(angle), radius * Math.sin(angle)];
-    return `M${at(x - dx, y - dy)}l${at(2 * dx, 2 * dy)}`;
+    const [x, y] = [radius * Math.cos(angle), radius * Math.sin(angle)];
+    const [bowX, bowY] = [x - y * 0.26, y + x * 0.26];
+    return `m${at(-x, -y)}q${at(bowX, bowY)} ${at(2 * x, 2 * y)}q${at(-bowX, -bowY)} ${at(-2 * x, -2 * y)}m${at(x, y)}`;
   }).join('');
 }
 
@@ -33,7 +35,8 @@ export function planPaths(boundary, grove, width, height) {
   const outline = boundary.coordinates.map((ring) => `M${ringPath(ring).join('L')}Z`).join('');
 
   const count = countPalms(grove);
-  if (count > MOST_DRAWN) {
+  const radius = Math.min(LARGEST_CROWN, 0.5 * scale * Math.sqrt(areaM2(boundary) / count));
+  if (radius < SMALLEST_CROWN) {
     const fullest = [...grove.values()].reduce((a, b) => (b.size > a.size ? b : a));
     const [first, second = first] = columnOf(fullest, 'position').slice(-2).map(place);
     return {
@@ -42,8 +45,8 @@ export function planPaths(boundary, grove, width, height) {
     };
   }
 
-  const radius = Math.min(LARGEST_CROWN, 0.33 * scale * Math.sqrt(areaM2(boundary) / count));
-  const crownsOf = (palms) => palms.map((palm) => crownPath(place(palm), radius)).join('');
+  const crown = crownPath(radius);
+  const crownsOf = (palms) => palms.map((palm) => `M${at(...place(palm))}${crown}`).join('');
   const palms = listPalms(grove);
   return {
     outline,

@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import Disc from '../../components/Disc';
 import Pair from '../../components/Pair';
 import Row from '../../components/Row';
+import { SPACE } from '../../constants/theme.js';
 import { useWords } from '../../hooks/useWords.js';
 import HealthPill from './HealthPill';
 import { usePalmWords } from './usePalmWords.js';
@@ -20,11 +21,13 @@ export default function PalmCard({ farmId, palm }) {
     <Card>
       <Row>
         <Disc icon="palm" size={60} />
-        <View style={styles.fill}>
-          <AppText variant="title">{varietyLabel(palm.variety)}</AppText>
-          <AppText variant="detail">{ageLabel(palm) ?? t('palms.noAge')}</AppText>
-        </View>
-        <HealthPill health={palm.health} />
+        <Row wrap gap={SPACE.xs} style={styles.identity}>
+          <View style={styles.names}>
+            <AppText variant="title">{varietyLabel(palm.variety)}</AppText>
+            <AppText variant="detail">{ageLabel(palm) ?? t('palms.noAge')}</AppText>
+          </View>
+          <HealthPill health={palm.health} />
+        </Row>
       </Row>
       <Banner tone="brand" icon="document-text" message={palm.notes} />
       {palm.removed ? (
@@ -50,5 +53,6 @@ export default function PalmCard({ farmId, palm }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  identity: { flex: 1, justifyContent: 'space-between' },
+  names: { maxWidth: '100%' },
 });

@@ -17,7 +17,7 @@ export default function PalmListScreen({ navigation, route }) {
   const { farmId } = route.params;
   const grove = useGrove(farmId);
   const [variety, setVariety] = useState();
-  const [health, setHealth] = useState();
+  const [health, setHealth] = useState(route.params.health);
 
   const hits = useMemo(
     () =>

@@ -9,6 +9,10 @@ export { latestCode, messagesTo, newAddress, newPhoneNumber } from '../../suppor
 export { words } from '../../support/words.js';
 export { setAirplaneMode, signIn } from './phone.js';
 
+// The browser itself logs each request that fails, as they must when a test cuts the network.
+const isOurError = (message) =>
+  message.type() === 'error' && !message.text().startsWith('Failed to load resource');
+
 export const test = base.extend({
   /** `openPhone({ language })` opens the app in a new, isolated profile and gives its page. */
   async openPhone({ browser }, provide) {
@@ -19,6 +23,7 @@ export const test = base.extend({
       const profile = await newPhoneProfile(browser, options);
       profiles.push(profile);
       profile.on('weberror', (event) => uncaught.push(event.error()));
+      profile.on('console', (message) => isOurError(message) && uncaught.push(message.text()));
       return openApp(profile);
     });
 
@@ -26,6 +31,6 @@ export const test = base.extend({
       await profile.unrouteAll({ behavior: 'ignoreErrors' });
       await profile.close();
     }
-    expect(uncaught, 'uncaught errors in the app').toEqual([]);
+    expect(uncaught, 'errors that the app threw or logged').toEqual([]);
   },
 });

@@ -22,22 +22,58 @@ function findFlaws() {
   return flaws;
 }
 
-/**
- * Checks what is on the screen for small targets, clipped or untranslated text, and serious barriers
- * to access. With SCREENSHOTS set to a folder, it also saves a picture there.
- */
-export async function inspect(page, name) {
-  const language = await page.locator('html').getAttribute('lang');
+/** Runs in the page: scales text as a phone's own setting does, or with no `factor` puts it back. */
+function scaleText(factor) {
+  for (const element of document.querySelectorAll('main [dir], [aria-modal] [dir]')) {
+    if (!element.style.fontSize || element.ariaHidden) continue;
+    element.dataset.usual ??= [element.style.fontSize, element.style.lineHeight];
+    const scaled = element.dataset.usual
+      .split(',')
+      .map((size) => size && `${parseFloat(size) * (factor ?? 1)}px`);
+    [element.style.fontSize, element.style.lineHeight] = scaled;
+    if (!factor) delete element.dataset.usual;
+  }
+}
+
+async function look(page, name) {
   if (process.env.SCREENSHOTS) {
     await page.screenshot({
-      path: `${process.env.SCREENSHOTS}/${name}.${language}.png`,
+      path: `${process.env.SCREENSHOTS}/${name}.png`,
       style: '[role=log] { display: none }',
     });
   }
+  expect.soft(await page.evaluate(findFlaws), name).toEqual([]);
+}
+
+async function resize(page, size) {
+  await page.setViewportSize(size);
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 100))),
+  );
+}
+
+/**
+ * Checks what is on the screen for small targets, clipped or untranslated text, and serious barriers
+ * to access. With SCREENSHOTS set to a folder, it saves a picture there, and another of the screen at
+ * 320 wide with large text.
+ */
+export async function inspect(page, screen) {
+  const name = `${screen}.${await page.locator('html').getAttribute('lang')}`;
+  await look(page, name);
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  const barriers = serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
   expect
-    .soft([...(await page.evaluate(findFlaws)), ...barriers], `${name} in ${language}`)
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      name,
+    )
     .toEqual([]);
+  if (!process.env.SCREENSHOTS) return;
+
+  const usual = page.viewportSize();
+  await resize(page, { ...usual, width: 320 });
+  await page.evaluate(scaleText, 1.3);
+  await look(page, `cramped/${name}`);
+  await page.evaluate(scaleText);
+  await resize(page, usual);
 }
