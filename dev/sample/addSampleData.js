@@ -1,6 +1,7 @@
 import { addDaysTo, dayOf } from '../../domain/days.js';
 import { PATH } from '../../domain/feeds.js';
 import { addFarms } from './farms.js';
+import { addSeasons } from './seasons.js';
 import { serverUser } from './serverUser.js';
 import { addTeam } from './team.js';
 
@@ -16,5 +17,6 @@ export async function addSampleData(services, domain) {
 
   Object.assign(sample, await addFarms(sample));
   await addTeam(sample);
+  await addSeasons(sample);
   return sample;
 }

@@ -4,11 +4,10 @@ import {
   documentChanges,
   leaveChanges,
 } from '../../domain/changes/teamChanges.js';
-import { addMonthsTo, monthOf } from '../../domain/periods.js';
+import { addMonthsTo, monthOf, monthsFrom } from '../../domain/periods.js';
 import { newId, newMember } from './records.js';
+import { firstSeason } from './seasons.js';
 import { hire } from './serverUser.js';
-
-const MONTHS_PAID = 14;
 
 export async function addTeam({ services, owner, supervisor, worker, north, siwa, day }) {
   const foreman = {
@@ -33,8 +32,9 @@ export async function addTeam({ services, owner, supervisor, worker, north, siwa
       { id: newId(), kind, amount, month },
     );
   };
+  const monthsPaid = monthsFrom(`${firstSeason(day(0))}-01`, monthOf(day(0))).length - 1;
   const salaries = (member) =>
-    Array.from({ length: MONTHS_PAID }, (_, index) =>
+    Array.from({ length: monthsPaid }, (_, index) =>
       pay(member, 'salary', member.baseSalary, index + 1),
     ).flat();
   const paper = (member, title, days) =>

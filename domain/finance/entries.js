@@ -13,7 +13,7 @@ const amountsOf = memoize(() => ({}));
 const minorOf = (record, currency) =>
   (amountsOf(record)[currency] ??= toMinor(record.unitPrice ?? record.amount, currency, record.kg));
 
-function farmEntries({ farm: { id: farmId, currency }, sales, expenses }, period, today) {
+export function farmEntries({ farm: { id: farmId, currency }, sales, expenses }, period, today) {
   const entries = [];
   const add = (kind, record, date = record.date, minor = minorOf(record, currency)) =>
     entries.push({ kind, farmId, currency, date, minor, record });

@@ -1,6 +1,8 @@
 import { toMinor } from '../money.js';
 import { countByHealth, countPalms } from '../palms/grove.js';
+import { ALL_TIME } from '../periods.js';
 import { foldName } from '../text.js';
+import { farmEntries } from './entries.js';
 
 // Results are in minor units.
 
@@ -12,9 +14,15 @@ export function profitOf(entries) {
   return { ...sums, net, afterAssets: net - sums.assets };
 }
 
-/** Whether an entry is among those behind one of the figures of `profitOf`. */
-export const isBehind = (figure, { kind }) =>
-  figure === kind || figure === 'afterAssets' || (figure === 'net' && kind !== 'assets');
+/** The entries that make up one `figure` of `profitOf`, newest first, in any or some `categories`. */
+export function entriesBehind(entries, { figure, currency, categories }) {
+  const counts = (kind) =>
+    figure === kind || figure === 'afterAssets' || (figure === 'net' && kind !== 'assets');
+  return entries
+    .filter((entry) => entry.currency === currency && counts(entry.kind))
+    .filter(({ record }) => categories?.includes(record.category) ?? true)
+    .sort((a, b) => (a.date < b.date) - (a.date > b.date));
+}
 
 /**
  * `[{ currency, total, parts }]`, with nothing summed across currencies. A part is `{ farm, profit }`,
@@ -55,4 +63,9 @@ export function expensesByCategory(entries) {
 export function palmValueOf({ palmValue, currency }, grove) {
   const living = countPalms(grove) - (countByHealth(grove).get('dead') ?? 0);
   return { living, minor: palmValue === null ? null : toMinor(palmValue, currency, living) };
+}
+
+export function spentOnAssets(farm, expenses, today) {
+  const books = { farm, sales: [], expenses: expenses.filter(({ isAsset }) => isAsset) };
+  return profitOf(farmEntries(books, ALL_TIME, today)).assets;
 }

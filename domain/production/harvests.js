@@ -37,3 +37,7 @@ export function shareOfPalm(harvest, palmId) {
 
 export const harvestsOfPalm = (harvests, palmId) =>
   recordsOnPalm(harvests, palmId).map((harvest) => shareOfPalm(harvest, palmId));
+
+/** What is left of a record's group, or with a `palmId`, that palm's part. */
+export const findHarvest = (record, palmId) =>
+  palmId ? harvestsOfPalm(harvestsIn(record), palmId)[0] : harvestsIn(record)[0];

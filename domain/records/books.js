@@ -1,5 +1,6 @@
 import { boolean, string } from 'yup';
 import { booksFeed } from '../feeds.js';
+import { memoize } from '../memoize.js';
 import {
   amountSchema,
   daySchema,
@@ -28,6 +29,11 @@ export const EXPENSE_CATEGORIES = [
   'equipment',
   'buildings',
 ];
+
+/** The usual categories, and then the user's own among these expenses. */
+export const categoriesFor = memoize((records) => [
+  ...new Set([...EXPENSE_CATEGORIES, ...records.map(({ category }) => category)]),
+]);
 
 export const RECURRENCES = ['none', 'monthly', 'yearly'];
 

@@ -2,7 +2,7 @@ import { string } from 'yup';
 import { MAX_KG } from '../limits.js';
 import { parsePalmId } from '../palms/ids.js';
 import { palmSetHas, palmSetOf, unitePalmSets } from '../palms/palmSet.js';
-import { harvestsIn, harvestsOfPalm } from '../production/harvests.js';
+import { findHarvest, harvestsIn } from '../production/harvests.js';
 import { kgOn } from '../production/weights.js';
 import { daySchema, decimalSchema, exactly, ID_PATTERN, idSchema } from '../schemas.js';
 import { mergeFields, tombstoneOf } from './plainRecord.js';
@@ -42,7 +42,7 @@ function mergeOwn(record, palmId, share, fields, stamp) {
 /** Edits one palm alone. The share as it was `seen` serves if a correction has left the palm out since. */
 function separate(record, { palmId, seen, fields }, { stamp }) {
   if (has(record.detached, palmId)) return record;
-  const [share = seen] = harvestsOfPalm(harvestsIn(record), palmId);
+  const share = findHarvest(record, palmId) ?? seen;
   return mergeOwn(record, palmId, harvestFields(share), fields, OWN_EDIT + stamp);
 }
 

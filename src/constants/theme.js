@@ -9,6 +9,7 @@ export const COLOR = {
   quiet: '#5a6b4d',
   outline: '#7d8c6f',
   hairline: '#e4e9dd',
+  amber: '#d98200',
   danger: '#d32f2f',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   sand: '#e6d8b8',

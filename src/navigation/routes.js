@@ -5,6 +5,13 @@ import CalendarYearScreen from '../screens/Calendar/CalendarYearScreen';
 import FarmHomeScreen from '../screens/FarmHome/FarmHomeScreen';
 import FarmEditorScreen from '../screens/Farms/FarmEditorScreen';
 import FarmsScreen from '../screens/Farms/FarmsScreen';
+import EntriesScreen from '../screens/Finance/EntriesScreen';
+import ExpenseEditorScreen from '../screens/Finance/ExpenseEditorScreen';
+import FinanceScreen from '../screens/Finance/FinanceScreen';
+import PriceEditorScreen from '../screens/Finance/PriceEditorScreen';
+import ProfitReportScreen from '../screens/Finance/ProfitReportScreen';
+import RecurringCostsScreen from '../screens/Finance/RecurringCostsScreen';
+import SaleEditorScreen from '../screens/Finance/SaleEditorScreen';
 import FarmMapScreen from '../screens/Map/FarmMapScreen';
 import MapDrawScreen from '../screens/Map/MapDrawScreen';
 import BulkUpdateScreen from '../screens/Palms/BulkUpdateScreen';
@@ -12,6 +19,8 @@ import PalmDetailScreen from '../screens/Palms/PalmDetailScreen';
 import PalmEditorScreen from '../screens/Palms/PalmEditorScreen';
 import PalmListScreen from '../screens/Palms/PalmListScreen';
 import PayEditorScreen from '../screens/Pay/PayEditorScreen';
+import HarvestEditorScreen from '../screens/Production/HarvestEditorScreen';
+import ProductionScreen from '../screens/Production/ProductionScreen';
 import SubscriptionScreen from '../screens/Subscription/SubscriptionScreen';
 import MyTasksScreen from '../screens/Tasks/MyTasksScreen';
 import TaskEditorScreen from '../screens/Tasks/TaskEditorScreen';
@@ -44,6 +53,8 @@ const SUPERVISOR = {
   BulkUpdate: BulkUpdateScreen,
   WorkLog: WorkLogScreen,
   WorkEditor: WorkEditorScreen,
+  Production: ProductionScreen,
+  HarvestEditor: HarvestEditorScreen,
   Tasks: TasksScreen,
   TaskEditor: TaskEditorScreen,
   Team: ColleaguesScreen,
@@ -60,6 +71,13 @@ const OWNER = {
   FarmEditor: FarmEditorScreen,
   MapDraw: MapDrawScreen,
   Water: WaterEditorScreen,
+  Finance: FinanceScreen,
+  ProfitReport: ProfitReportScreen,
+  Entries: EntriesScreen,
+  RecurringCosts: RecurringCostsScreen,
+  SaleEditor: SaleEditorScreen,
+  ExpenseEditor: ExpenseEditorScreen,
+  PriceEditor: PriceEditorScreen,
   Team: TeamScreen,
   PersonEditor: PersonEditorScreen,
   PayEditor: PayEditorScreen,

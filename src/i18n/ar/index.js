@@ -6,6 +6,7 @@ import common from './common.json';
 import currencies from './currencies.json';
 import documents from './documents.json';
 import farms from './farms.json';
+import finance from './finance.json';
 import home from './home.json';
 import invite from './invite.json';
 import leave from './leave.json';
@@ -14,6 +15,7 @@ import palms from './palms.json';
 import pay from './pay.json';
 import photo from './photo.json';
 import problems from './problems.json';
+import production from './production.json';
 import selector from './selector.json';
 import signIn from './signIn.json';
 import start from './start.json';
@@ -34,6 +36,7 @@ export default {
   currencies,
   documents,
   farms,
+  finance,
   home,
   invite,
   leave,
@@ -42,6 +45,7 @@ export default {
   pay,
   photo,
   problems,
+  production,
   selector,
   signIn,
   start,

@@ -1,5 +1,7 @@
 import Row from '../../components/Row';
 import CalendarTile from '../Calendar/CalendarTile';
+import FinanceTile from '../Finance/FinanceTile';
+import ProductionTile from '../Production/ProductionTile';
 import TasksTile from '../Tasks/TasksTile';
 import TeamTile from '../Team/TeamTile';
 import ToolsTile from '../Tools/ToolsTile';
@@ -11,6 +13,8 @@ export default function FeatureTiles(tile) {
     <Row wrap align="stretch">
       <WaterTile {...tile} />
       <TasksTile {...tile} />
+      <ProductionTile {...tile} />
+      <FinanceTile {...tile} />
       <TeamTile {...tile} />
       <CalendarTile {...tile} />
       <ToolsTile {...tile} />

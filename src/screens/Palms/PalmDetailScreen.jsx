@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import PalmHarvests from '../Production/PalmHarvests';
 import SyncBadge from '../Sync/SyncBadge';
 import PalmWork from '../Work/PalmWork';
 import PalmCard from './PalmCard';
@@ -27,6 +28,7 @@ export default function PalmDetailScreen({ navigation, route }) {
     <Screen title={palmTitle(palm)} actions={<SyncBadge />} footer={footer}>
       <PalmCard farmId={farmId} palm={palm} />
       <PalmWork farmId={farmId} palm={palm} />
+      <PalmHarvests farmId={farmId} palm={palm} />
     </Screen>
   );
 }

@@ -17,11 +17,12 @@ import { useUndoable } from '../../hooks/useUndoable.js';
 import { useWords } from '../../hooks/useWords.js';
 import { ROLE_ICONS } from '../Team/roles.js';
 
-export default function Payroll({ people, header }) {
+export default function Payroll({ people, header, openOn }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const { writeHeld } = useUndoable();
-  const [month, setMonth] = useState(monthOf(useToday()));
+  const today = useToday();
+  const [month, setMonth] = useState(openOn ?? monthOf(today));
 
   const rows = people
     .map((person) => ({ ...person, statements: statementsOf(person.payItems, month) }))

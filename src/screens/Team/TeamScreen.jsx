@@ -15,7 +15,7 @@ const PAGES = { people: PeopleList, pay: Payroll, documents: DocumentRegister };
 export default function TeamScreen({ route }) {
   const { t } = useWords();
   const people = useSelector(selectPeople);
-  const [page, setPage] = useState('people');
+  const [page, setPage] = useState(route.params.month ? 'pay' : 'people');
 
   const options = Object.keys(PAGES).map((value) => ({ value, label: t(`team.pages.${value}`) }));
   const Shown = PAGES[page];
@@ -24,6 +24,7 @@ export default function TeamScreen({ route }) {
       <Shown
         people={people}
         farmId={route.params.farmId}
+        openOn={route.params.month}
         header={
           <Segments label={t('team.title')} options={options} value={page} onChange={setPage} />
         }

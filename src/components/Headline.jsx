@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from './AppText';
+
+/** The one figure that a card is about, under its label. */
+export default function Headline({ label, value, color }) {
+  return (
+    <View accessible style={styles.headline}>
+      <AppText variant="detail">{label}</AppText>
+      <AppText variant="figure" color={color}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,47 @@
+import { setPrice } from '../../../domain/changes/booksChanges.js';
+import { priceInputs } from '../../../domain/finance/inputs.js';
+import { nextDueDay } from '../../../domain/finance/recurring.js';
+import Card from '../../components/Card';
+import DateField from '../../components/DateField';
+import FormScreen from '../../components/FormScreen';
+import NumberField from '../../components/NumberField';
+import { useForm } from '../../hooks/useForm.js';
+import { useRecordEditor } from '../../hooks/useRecordEditor.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useFarm, useUser } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+
+/** Gives the recurring cost `id` a new price, or corrects the one that applies `from` a day. */
+export default function PriceEditorScreen({ route }) {
+  const { t } = useWords();
+  const { store } = useUser();
+  const today = useToday();
+  const { farmId, id, from } = route.params;
+  const { currency } = useFarm(farmId);
+  const { record: cost } = useRecordEditor(farmId, 'expenses', id);
+
+  const deletion = from && setPrice(farmId, id, { from, amount: null });
+  const form = useForm({
+    schema: priceInputs(cost, currency),
+    initialValues: {
+      from: from ?? nextDueDay(cost, today) ?? today,
+      amount: String(cost.prices?.[from] ?? ''),
+    },
+    onSave(price) {
+      const wasMoved = from && from !== price.from;
+      return store.write([...(wasMoved ? deletion : []), ...setPrice(farmId, id, price)]);
+    },
+  });
+  return (
+    <FormScreen form={form} deletion={deletion} title={t('finance.recurring.newPrice')}>
+      <Card>
+        <NumberField label={t('common.amount')} unit={currency} {...form.field('amount')} />
+        <DateField
+          label={t('common.from')}
+          hint={t('finance.recurring.priceHint')}
+          {...form.field('from')}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

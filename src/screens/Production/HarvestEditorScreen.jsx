@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import {
+  correctHarvest,
+  deleteHarvest,
+  logHarvest,
+} from '../../../domain/changes/harvestChanges.js';
+import { palmSetOf } from '../../../domain/palms/palmSet.js';
+import { selectionOf, selectPalms } from '../../../domain/palms/selection.js';
+import { findHarvest } from '../../../domain/production/harvests.js';
+import { harvestInputs } from '../../../domain/production/inputs.js';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import FormScreen from '../../components/FormScreen';
+import { clearToasts } from '../../components/toast.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useNewEntry } from '../../hooks/useNewEntry.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useUndoable } from '../../hooks/useUndoable.js';
+import { useGrove, useRecord } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+import PalmSelector from '../Palms/PalmSelector';
+import HarvestFields from './HarvestFields';
+
+/**
+ * Logs a harvest, starting from the palm `palmId` if there is one. With an `id` it corrects that
+ * harvest, or with both, only that palm's share of it.
+ */
+export default function HarvestEditorScreen({ route }) {
+  const { t } = useWords();
+  const { writeHeld, writeReversible } = useUndoable();
+  const newEntry = useNewEntry();
+  const today = useToday();
+  const { farmId, palmId, id } = route.params;
+  const grove = useGrove(farmId);
+  const record = useRecord(farmId, 'harvests', id);
+  const [harvest] = useState(() => record && findHarvest(record, palmId));
+
+  const form = useForm({
+    schema: harvestInputs(grove, today, harvest),
+    initialValues: () => ({
+      selection: selectionOf(grove, harvest?.palms ?? palmSetOf(palmId ? [palmId] : [])),
+      per: 'total',
+      kg: String(harvest?.kg ?? ''),
+      grade: harvest?.grade ?? 'A',
+      date: harvest?.date ?? today,
+    }),
+    onSave({ selection, ...fields }) {
+      const { palms, count } = selectPalms(grove, selection);
+      const inputs = { ...fields, palms };
+      if (!harvest) {
+        return writeReversible(
+          logHarvest(farmId, { ...newEntry(), ...inputs }),
+          t('production.logged', { count }),
+        );
+      }
+      // A new split leaves out the palms deleted before it, so their deletion must now be final.
+      if (!palmId) clearToasts();
+      return writeHeld(correctHarvest(farmId, harvest, inputs), t('production.corrected'));
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(harvest ? 'production.correct' : 'production.log')}
+      deletion={harvest && deleteHarvest(farmId, harvest)}
+    >
+      {harvest?.palmId ? (
+        <Banner
+          tone="brand"
+          icon="palm"
+          message={t('production.thisPalmOnly', { number: form.values.selection.text })}
+        />
+      ) : (
+        <Card>
+          <PalmSelector farmId={farmId} {...form.field('selection')} />
+        </Card>
+      )}
+      <HarvestFields form={form} palms={selectPalms(grove, form.values.selection).palms} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { memoize } from '../../../domain/memoize.js';
+import { seasonsOf } from '../../../domain/production/seasons.js';
+import { newestFirst } from '../../../domain/records/sharedRecord.js';
+import Card from '../../components/Card';
+import Chips from '../../components/Chips';
+import List from '../../components/List';
+import { useWords } from '../../hooks/useWords.js';
+import HarvestRow from './HarvestRow';
+import NoHarvests from './NoHarvests';
+import { harvestKey, useHarvests } from './useHarvests.js';
+
+const inOrder = memoize(newestFirst);
+
+export default function HarvestRecords({ farmId, header }) {
+  const { t } = useWords();
+  const all = useHarvests(farmId);
+  const [year, setYear] = useState();
+  const seasons = seasonsOf(all);
+  const chosen = seasons.find((season) => season.year === year);
+
+  const years = seasons.map((season) => ({ value: season.year, label: String(season.year) }));
+  const options = [{ label: t('common.periods.allTime') }, ...years.reverse()];
+  const filters = (
+    <>
+      {header}
+      {seasons.length > 1 && (
+        <Chips
+          label={t('production.year')}
+          options={options}
+          value={chosen?.year}
+          onChange={setYear}
+        />
+      )}
+    </>
+  );
+  return (
+    <List
+      items={inOrder(chosen?.harvests ?? all)}
+      header={filters}
+      keyExtractor={harvestKey}
+      renderItem={(harvest) => (
+        <Card flush>
+          <HarvestRow farmId={farmId} harvest={harvest} />
+        </Card>
+      )}
+      empty={<NoHarvests />}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { seasonsOf } from '../../../domain/production/seasons.js';
+import Card from '../../components/Card';
+import Page from '../../components/Page';
+import Section from '../../components/Section';
+import { useWords } from '../../hooks/useWords.js';
+import HarvestRow from './HarvestRow';
+import NoHarvests from './NoHarvests';
+import SeasonChart from './SeasonChart';
+import SeasonShares from './SeasonShares';
+import { useHarvests } from './useHarvests.js';
+
+const laterLogged = (a, b) => (a.loggedAt < b.loggedAt ? b : a);
+
+export default function Seasons({ farmId, header }) {
+  const { t } = useWords();
+  const harvests = useHarvests(farmId);
+  const seasons = seasonsOf(harvests);
+  const [year, setYear] = useState();
+  const chosen = seasons.find((season) => season.year === year) ?? seasons.at(-1);
+  return (
+    <Page>
+      {header}
+      {chosen ? (
+        <>
+          <SeasonChart seasons={seasons} chosen={chosen} onChoose={setYear} />
+          <Section title={t('production.lastLogged')}>
+            <Card flush>
+              <HarvestRow farmId={farmId} harvest={harvests.reduce(laterLogged)} />
+            </Card>
+          </Section>
+          <SeasonShares farmId={farmId} season={chosen} />
+        </>
+      ) : (
+        <NoHarvests />
+      )}
+    </Page>
+  );
+}

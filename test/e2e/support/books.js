@@ -1,0 +1,9 @@
+/** The row, tile or line that holds all of these texts and can be tapped. */
+export const rowWith = (user, ...texts) =>
+  texts.reduce((rows, hasText) => rows.filter({ hasText }), user.page.getByRole('button')).first();
+
+/** Types into the fields with these keys, and saves the form. */
+export async function saveForm(user, typed) {
+  for (const [key, text] of Object.entries(typed)) await user.field(key).fill(text);
+  await user.tap('common.save');
+}
