@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import pWaitFor from 'p-wait-for';
 import { startInbox } from './inbox/startInbox.js';
 import { startMediaServer } from './media/startMediaServer.js';
+import { startModel } from './model/startModel.js';
 import { addSampleData, sampleAddress } from './sample/addSampleData.js';
 import { DEV_PORT, LOOPBACK, portsFrom, urlOf } from './stack/addresses.js';
 import { CommandError, launch, onStop, runCommand } from './stack/command.js';
@@ -78,6 +79,7 @@ await runCommand(async () => {
   await mkdir(inProject('.data'), { recursive: true });
   const host = lan ? '0.0.0.0' : LOOPBACK;
   await startInbox(ports);
+  await startModel(ports.model);
   await startMediaServer({ port: ports.media, host, folder: inProject('.data/photos') });
   const emulators = await startEmulators({
     ports,

@@ -6,6 +6,9 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { deleteAccount } from './account/deleteAccount.js';
 import { redeemPurchase } from './account/redeemPurchase.js';
 import { updateProfile } from './account/updateProfile.js';
+import { WAIT_MS } from '../domain/ai/limits.js';
+import { diagnosePalm } from './ai/diagnosePalm.js';
+import { correctIdentification, identifyDate } from './ai/identifyDate.js';
 import { forSignedIn } from './forSignedIn.js';
 import { markOverdueTasks } from './scheduled/markOverdueTasks.js';
 import { warnOfExpiringDocuments } from './scheduled/warnOfExpiringDocuments.js';
@@ -21,12 +24,13 @@ import { refreshRole } from './team/refreshRole.js';
  * - `mailer`: `{ send({ to, subject, text }) }`
  * - `sms`: `{ send({ to, text }) }`
  * - `purchaseVerifier`: `{ verify(proof) }`, giving `{ purchaseId, tier, expiresAt }` if it is genuine
+ * - `model`: `{ name, ask({ subject, schema, messages }) }`, which may be absent; it reads `modelSecrets`
  * - `clock`: `{ now() }`, in milliseconds
  *
  * `send` rejects if the message was not accepted. Either sender may be absent.
  * `senderSecrets` names the secrets that they read, which only the functions that send are given.
  */
-export function createFunctions({ senderSecrets = [], ...handedIn }) {
+export function createFunctions({ senderSecrets = [], modelSecrets = [], ...handedIn }) {
   const app = initializeApp();
   const services = { ...handedIn, db: getFirestore(app), auth: getAuth(app) };
   const callable = (handler, options = {}) =>
@@ -35,6 +39,7 @@ export function createFunctions({ senderSecrets = [], ...handedIn }) {
   const scheduled = (handler, options) =>
     onSchedule({ timeoutSeconds: 540, ...options }, () => handler(services));
   const sends = { secrets: senderSecrets };
+  const asksModel = { secrets: modelSecrets, timeoutSeconds: WAIT_MS.server / 1000 };
 
   return {
     requestSignInCode: callable(requestSignInCode, sends),
@@ -47,6 +52,9 @@ export function createFunctions({ senderSecrets = [], ...handedIn }) {
     redeemPurchase: callable(forSignedIn(redeemPurchase)),
     deleteAccount: callable(forSignedIn(deleteAccount), { timeoutSeconds: 540 }),
     readTime: callable(forSignedIn(({ clock }) => clock.now())),
+    identifyDate: callable(forSignedIn(identifyDate), asksModel),
+    correctIdentification: callable(forSignedIn(correctIdentification)),
+    diagnosePalm: callable(forSignedIn(diagnosePalm), asksModel),
     markOverdueTasks: scheduled(markOverdueTasks, { schedule: '5 * * * *' }),
     warnOfExpiringDocuments: scheduled(warnOfExpiringDocuments, {
       schedule: '0 6 * * *',

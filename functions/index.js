@@ -1,4 +1,5 @@
 import { createFunctions } from './createFunctions.js';
+import { modelFromSettings } from './services/chatModel.js';
 import { mailerFromSettings } from './services/smtpMailer.js';
 
 export const {
@@ -12,10 +13,15 @@ export const {
   redeemPurchase,
   deleteAccount,
   readTime,
+  identifyDate,
+  correctIdentification,
+  diagnosePalm,
   markOverdueTasks,
   warnOfExpiringDocuments,
 } = createFunctions({
   mailer: mailerFromSettings(process.env),
+  model: modelFromSettings(process.env),
   clock: { now: Date.now },
   senderSecrets: ['SMTP_PASSWORD'],
+  modelSecrets: ['MODEL_API_KEY'],
 });

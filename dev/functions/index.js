@@ -2,6 +2,7 @@ import './noMetadataServer.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { purchaseVerifier } from '../billing/shop.js';
 import { createInboxSenders } from '../inbox/senders.js';
+import { standInModel } from '../model/standInModel.js';
 import { DEV_PORT, portsFrom } from '../stack/addresses.js';
 
 const ports = portsFrom(Number(process.env.SINWAN_STACK ?? DEV_PORT));
@@ -17,11 +18,15 @@ export const {
   redeemPurchase,
   deleteAccount,
   readTime,
+  identifyDate,
+  correctIdentification,
+  diagnosePalm,
   markOverdueTasks,
   warnOfExpiringDocuments,
 } = createFunctions({
   ...createInboxSenders(ports.smtp),
   purchaseVerifier,
+  model: standInModel(ports.model),
   clock: { now: Date.now },
 });
 

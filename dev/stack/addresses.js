@@ -14,6 +14,7 @@ const LISTENERS = [
   'firestore',
   'functions',
   'media',
+  'model',
   'websocket',
   'hub',
   'eventarc',

@@ -1,3 +1,4 @@
+import { diagnoses, identifications } from './analyses.js';
 import { expenses, sales } from './books.js';
 import { farms } from './farms.js';
 import { harvests } from './harvests.js';
@@ -20,6 +21,8 @@ const KINDS = {
   documents,
   leave,
   assignments,
+  identifications,
+  diagnoses,
 };
 
 const USUAL = { may: {}, holdsFeed: false, staffOnly: false, nestedFields: [], pageSize: 300 };

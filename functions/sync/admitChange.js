@@ -29,7 +29,9 @@ export async function admitChange(workspace, change, context) {
 
   if (!record && change.op !== 'create') throw new Refusal('missing');
   if (!mayMakeChange(context.author, change, record)) throw new Refusal('notAllowed');
-  const { subscription } = await workspace.get(PATH.user(head.ownerId));
+  // Staff work under their owner's subscription, in their own feed too.
+  const payerId = context.author.employerId ?? head.ownerId;
+  const { subscription } = await workspace.get(PATH.user(payerId));
   if (!coversEntry(subscription, context.madeAt, workspace.now))
     throw new Refusal('subscriptionLapsed');
 

@@ -3,6 +3,7 @@ import { booksFeed, farmFeed, holderOf, holdersOf, PATH } from '../../domain/fee
 import { Refusal } from '../../domain/refusal.js';
 import { TIERS } from '../../domain/subscription.js';
 import { leaveProblem } from '../../domain/team/leave.js';
+import { forgetExample } from '../ai/examples.js';
 import { followMember, shareWithFarms } from '../team/membership.js';
 import { checkAssignee, copyTask, copyTasks } from '../team/taskCopies.js';
 import { listRecords, readHead, readRecord, writeHead } from './records.js';
@@ -49,6 +50,8 @@ export const CONSEQUENCES = {
       }
     },
   },
+
+  identifications: { follow: forgetExample },
 
   assignments: {
     redirect(change, copy) {

@@ -2,6 +2,8 @@ import AccountScreen from '../screens/Account/AccountScreen';
 import AlertsScreen from '../screens/Alerts/AlertsScreen';
 import CalendarScreen from '../screens/Calendar/CalendarScreen';
 import CalendarYearScreen from '../screens/Calendar/CalendarYearScreen';
+import DiagnosisResultScreen from '../screens/Diagnosis/DiagnosisResultScreen';
+import DiagnosisScreen from '../screens/Diagnosis/DiagnosisScreen';
 import FarmHomeScreen from '../screens/FarmHome/FarmHomeScreen';
 import FarmEditorScreen from '../screens/Farms/FarmEditorScreen';
 import FarmsScreen from '../screens/Farms/FarmsScreen';
@@ -12,6 +14,8 @@ import PriceEditorScreen from '../screens/Finance/PriceEditorScreen';
 import ProfitReportScreen from '../screens/Finance/ProfitReportScreen';
 import RecurringCostsScreen from '../screens/Finance/RecurringCostsScreen';
 import SaleEditorScreen from '../screens/Finance/SaleEditorScreen';
+import IdentifyResultScreen from '../screens/Identify/IdentifyResultScreen';
+import IdentifyScreen from '../screens/Identify/IdentifyScreen';
 import FarmMapScreen from '../screens/Map/FarmMapScreen';
 import MapDrawScreen from '../screens/Map/MapDrawScreen';
 import BulkUpdateScreen from '../screens/Palms/BulkUpdateScreen';
@@ -47,6 +51,10 @@ const SUPERVISOR = {
   ...EVERYONE,
   FarmHome: FarmHomeScreen,
   FarmMap: FarmMapScreen,
+  Identify: IdentifyScreen,
+  IdentifyResult: IdentifyResultScreen,
+  Diagnosis: DiagnosisScreen,
+  DiagnosisResult: DiagnosisResultScreen,
   PalmList: PalmListScreen,
   PalmDetail: PalmDetailScreen,
   PalmEditor: PalmEditorScreen,

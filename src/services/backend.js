@@ -32,7 +32,8 @@ async function settle(request, milliseconds = TIME_LIMIT_MS) {
 
 /** All that the app asks of Firebase. */
 export function createBackend({ auth, db, functions }) {
-  const call = async (name, data) => (await settle(httpsCallable(functions, name)(data))).data;
+  const call = async (name, data, timeLimitMs) =>
+    (await settle(httpsCallable(functions, name)(data), timeLimitMs)).data;
 
   async function requireUser(uid) {
     await settle(auth.authStateReady());

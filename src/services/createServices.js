@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { customRandom } from 'nanoid';
 import { AppState } from 'react-native';
 import { parseAddress } from '../../domain/address.js';
@@ -14,6 +14,7 @@ import { photos } from './photos.js';
 import { becomeSoleInstance } from './soleInstance';
 
 const network = {
+  isConnected: async () => (await getNetworkStateAsync()).isConnected,
   onReconnect: (listener) =>
     addNetworkStateListener(({ isConnected }) => isConnected && listener()),
 };

@@ -4,13 +4,14 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { MINIATURE } from '../../domain/ai/limits.js';
 import { MAX_PHOTO_CHARACTERS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
 
 const LONGEST_SIDE = 1280;
 
 /** Only the pixels are encoded again, so the photo's location and other metadata are left behind. */
-async function shrink(original, side) {
+async function shrink(original, side, characters = MAX_PHOTO_CHARACTERS) {
   const { width, height } = original;
   const size =
     width >= height ? { width: Math.min(width, side) } : { height: Math.min(height, side) };
@@ -21,7 +22,7 @@ async function shrink(original, side) {
     base64: true,
   });
   const uri = `data:image/jpeg;base64,${base64}`;
-  return uri.length <= MAX_PHOTO_CHARACTERS ? uri : shrink(original, Math.round(side * 0.75));
+  return uri.length <= characters ? uri : shrink(original, Math.round(side * 0.75), characters);
 }
 
 async function pickWith(launch) {
@@ -40,4 +41,8 @@ export const photos = {
     return pickWith(launchCameraAsync);
   },
   fromGallery: () => pickWith(launchImageLibraryAsync),
+  async miniatureOf(uri) {
+    const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+    return shrink({ uri, width, height }, MINIATURE.side, MINIATURE.characters);
+  },
 };

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { openDisk } from '../store/disk.js';
 import { openStore } from '../store/openStore.js';
+import { createPhotoQueue } from './createPhotoQueue.js';
 import { createSync } from './createSync.js';
 import { scheduleAlerts } from './scheduleAlerts.js';
 
@@ -16,14 +17,16 @@ export function createSession(services) {
   async function open(account) {
     const store = await openStore(services, account);
     const sync = createSync(store, services);
+    const photoQueue = createPhotoQueue(store, sync, services);
     const listeners = [
+      photoQueue,
       network.onReconnect(sync.syncNow),
       appState.onChange((inForeground) => (inForeground ? sync.resume() : sync.pause())),
     ];
     sync.subscribe(({ problem }) => problem === 'accountDeleted' && forgetUser());
     sync.resume();
     const announce = (alerts, describe) => scheduleAlerts(store, services, alerts, describe);
-    session.setState({ stage: 'signedIn', user: { store, sync, announce, listeners } });
+    session.setState({ stage: 'signedIn', user: { store, sync, photoQueue, announce, listeners } });
   }
 
   async function restore() {

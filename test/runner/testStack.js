@@ -4,6 +4,7 @@ import path from 'node:path';
 import serveFiles from 'serve-handler';
 import { startInbox } from '../../dev/inbox/startInbox.js';
 import { startMediaServer } from '../../dev/media/startMediaServer.js';
+import { startModel } from '../../dev/model/startModel.js';
 import { DEMO_PROJECT, LOOPBACK, portsFrom } from '../../dev/stack/addresses.js';
 import { listen } from '../../dev/stack/command.js';
 import { startEmulators } from '../../dev/stack/emulators.js';
@@ -26,6 +27,7 @@ export async function claimPorts() {
     serveFiles(request, response, { public: webFolder(ports) });
   await listen(createServer(serveApp), ports.app);
   await startInbox(ports);
+  await startModel(ports.model);
   await startMediaServer({
     port: ports.media,
     folder: path.join(scratchFolder(ports.app), 'photos'),

@@ -1,13 +1,17 @@
 import account from './account.json';
+import ailments from './ailments.json';
 import alerts from './alerts.json';
+import analysis from './analysis.json';
 import bulk from './bulk.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import currencies from './currencies.json';
+import diagnosis from './diagnosis.json';
 import documents from './documents.json';
 import farms from './farms.json';
 import finance from './finance.json';
 import home from './home.json';
+import identify from './identify.json';
 import invite from './invite.json';
 import leave from './leave.json';
 import map from './map.json';
@@ -29,15 +33,19 @@ import work from './work.json';
 
 export default {
   account,
+  ailments,
   alerts,
+  analysis,
   bulk,
   calendar,
   common,
   currencies,
+  diagnosis,
   documents,
   farms,
   finance,
   home,
+  identify,
   invite,
   leave,
   map,

@@ -5,6 +5,7 @@ import Screen from '../../components/Screen';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import PalmHarvests from '../Production/PalmHarvests';
+import PalmDiagnoses from '../Diagnosis/PalmDiagnoses';
 import SyncBadge from '../Sync/SyncBadge';
 import PalmWork from '../Work/PalmWork';
 import PalmCard from './PalmCard';
@@ -29,6 +30,7 @@ export default function PalmDetailScreen({ navigation, route }) {
       <PalmCard farmId={farmId} palm={palm} />
       <PalmWork farmId={farmId} palm={palm} />
       <PalmHarvests farmId={farmId} palm={palm} />
+      <PalmDiagnoses farmId={farmId} palm={palm} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import RowsCard from '../../components/RowsCard';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { useWords } from '../../hooks/useWords.js';
+import PhotoTools from '../Analysis/PhotoTools';
 
 const REQUEST_ICONS = { mapping: 'map', correction: 'move' };
 
@@ -11,6 +12,7 @@ export default function ToolsScreen({ navigation, route }) {
   const { farmId } = route.params;
   return (
     <Screen title={t('tools.title')}>
+      <PhotoTools farmId={farmId} />
       <Section title={t('tools.mappingService')}>
         <RowsCard>
           {Object.entries(REQUEST_ICONS).map(([kind, icon]) => (

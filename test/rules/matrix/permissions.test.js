@@ -58,7 +58,8 @@ async function isAccepted(phone, changes) {
 }
 
 async function ownersRecord(entity) {
-  const { make, at, existing } = TABLE[entity];
+  const { make, at, existing, analyse } = TABLE[entity];
+  if (analyse) return addressOf(entity, ...(await analyse(owner)));
   if (existing) return addressOf(entity, existing);
   const [change] = make(newId());
   assert.ok(await isAccepted(owner, [change]));

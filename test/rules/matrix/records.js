@@ -4,6 +4,7 @@ import { createFarm } from '../../../domain/changes/farmChanges.js';
 import { plantPalms } from '../../../domain/changes/palmChanges.js';
 import { recordChanges } from '../../../domain/changes/recordChanges.js';
 import { assignTask } from '../../../domain/changes/teamChanges.js';
+import { dateRequest, frondRequest } from '../../support/photos.js';
 
 const DAY = '2026-01-05';
 const HARVEST = { kg: 20, grade: 'A', date: DAY };
@@ -15,6 +16,7 @@ const PERSON = ['owner', 'worker'];
  * its other changes; and who besides the owner `may` make each change to the owner's record.
  * Records about a person are the worker's. `at` is where the record ends up, if not where it was made.
  * A record that holds a feed is tried on the `existing` one, since staff cannot see a new one.
+ * One that only a function makes comes from `analyse(owner)`, which gives its holder and id.
  */
 export function recordTable({ farm, palms, memberId }) {
   const plain = (entity, holderId, fields) => (id) =>
@@ -84,6 +86,24 @@ export function recordTable({ farm, palms, memberId }) {
       at: memberId,
       bodies: { update: { fields: { doneAt: 1 } } },
       may: { update: ['worker'] },
+    },
+    identifications: {
+      reads: ['owner'],
+      async analyse({ client, account }) {
+        const request = dateRequest(farm.id);
+        await client.call('identifyDate', request);
+        return [account.uid, request.id];
+      },
+      bodies: {},
+    },
+    diagnoses: {
+      reads: FARM,
+      async analyse({ client }) {
+        const request = frondRequest(farm.id);
+        await client.call('diagnosePalm', request);
+        return [farm.id, request.id];
+      },
+      bodies: {},
     },
     colleagues: { reads: FARM, make: member, at: farm.id },
     members: {
