@@ -28,7 +28,7 @@ const FARMS = {
 
 const GRADES = [
   { grade: 'A', share: 0.55, worth: 1, soldAfterDays: 6 },
-  { grade: 'B', share: 0.29, worth: 0.65, soldAfterDays: 25 },
+  { grade: 'B', share: 0.29, worth: 0.65, soldAfterDays: 103 },
   { grade: 'C', share: 0.12, worth: 0.35, soldAfterDays: 50 },
   { grade: 'reject', share: 0.04 },
 ];

@@ -7,12 +7,12 @@ import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
 
-/** A card of the parts of a whole, each `{ key, label, value, text, detail?, onPress? }` over its bar. */
+/** A card of the parts of a whole, each `{ key, label, value, text, details?, onPress? }` over its bar. */
 export default function ShareBars({ parts }) {
   const { format } = useWords();
   const total = parts.reduce((sum, part) => sum + part.value, 0);
 
-  function renderPart({ key, label, value, text, detail, onPress }) {
+  function renderPart({ key, label, value, text, details = [], onPress }) {
     const Box = onPress ? Touchable : View;
     const percent = total && (100 * value) / total;
     return (
@@ -25,7 +25,9 @@ export default function ShareBars({ parts }) {
         <View style={styles.track}>
           <View style={[styles.bar, { width: `${percent}%` }]} />
         </View>
-        <AppText variant="caption">{format.facts(`${format.number(percent, 1)}%`, detail)}</AppText>
+        <AppText variant="caption">
+          {format.facts(`${format.number(percent, 1)}%`, ...details)}
+        </AppText>
       </Box>
     );
   }

@@ -85,7 +85,7 @@ test("an edit or deletion on a palm's page changes that palm only", async ({ ope
   await saveForm(user, { 'selector.numbers': '1-3', 'production.weight': '50' });
   await user.sees('problems.leftHarvest');
   await saveForm(user, { 'selector.numbers': '2-3' });
-  await rowWith(user, '50 kg', '2 palms').tap();
+  await rowWith(user, '50 kg', '2–3').tap();
   await user.tap('common.delete');
   await user.untilSynced();
   expect(await uploaded()).toEqual({ 1: [40] });

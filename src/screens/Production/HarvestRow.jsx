@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { deleteHarvest } from '../../../domain/changes/harvestChanges.js';
+import { numbersOf } from '../../../domain/palms/numberRanges.js';
+import { countPalmSet } from '../../../domain/palms/palmSet.js';
 import RecordRow from '../../components/RecordRow';
 import { useGrove, useMayMake } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { usePalmWords } from '../Palms/usePalmWords.js';
 import { useWorkWords } from '../Work/useWorkWords.js';
 import { useHarvestWords } from './useHarvestWords.js';
 
@@ -13,15 +14,17 @@ export default memo(function HarvestRow({ farmId, harvest }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const { kgLabel, gradeLabel } = useHarvestWords();
-  const { palmsLabel } = usePalmWords();
   const { authorOf } = useWorkWords();
   const grove = useGrove(farmId);
   const mayChange = useMayMake(deleteHarvest(farmId, harvest));
 
-  const { id, palmId, sharedBy } = harvest;
-  const palms = sharedBy
+  const { id, palmId, palms, sharedBy } = harvest;
+  const source = sharedBy
     ? t('production.shareOf', { count: sharedBy })
-    : palmsLabel(grove, harvest.palms);
+    : t('palms.numbers', {
+        count: countPalmSet(palms),
+        numbers: format.ranges(numbersOf(grove, palms), 3),
+      });
   const open = () => navigation.navigate('HarvestEditor', { farmId, id, palmId });
   return (
     <RecordRow
@@ -29,7 +32,7 @@ export default memo(function HarvestRow({ farmId, harvest }) {
       icon="basket"
       tone={harvest.grade === 'reject' ? 'neutral' : 'brand'}
       title={format.facts(kgLabel(harvest.kg), gradeLabel(harvest.grade))}
-      details={[format.facts(format.shortDay(harvest.date), palms, authorOf(harvest))]}
+      details={[source, format.facts(format.shortDay(harvest.date), authorOf(harvest))]}
       onPress={mayChange ? open : undefined}
     />
   );

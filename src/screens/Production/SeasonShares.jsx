@@ -10,7 +10,7 @@ import { usePalmWords } from '../Palms/usePalmWords.js';
 import { useHarvestWords } from './useHarvestWords.js';
 
 export default function SeasonShares({ farmId, season }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const { varietyLabel } = usePalmWords();
   const { weightLabel, gradeLabel } = useHarvestWords();
   const grove = useGrove(farmId);
@@ -19,10 +19,10 @@ export default function SeasonShares({ farmId, season }) {
   const part = (key, label, value) => ({ key, label, value, text: weightLabel(value) });
   const varieties = yields.map(({ key, variety, weight, palms }) => ({
     ...part(key ?? '', varietyLabel(variety), weight),
-    detail: format.facts(
+    details: [
       t('common.palmCount', { count: palms }),
       t('production.kgEach', { kg: kgOf(weight) / palms }),
-    ),
+    ],
   }));
   const grades = GRADES.filter((grade) => season.grades[grade]).map((grade) =>
     part(grade, gradeLabel(grade), season.grades[grade]),

@@ -1,14 +1,19 @@
-import { palmsOf } from '../../../domain/records/sharedRecord.js';
+import { numbersOf } from '../../../domain/palms/numberRanges.js';
+import { countPalmsOf, palmsOf } from '../../../domain/records/sharedRecord.js';
 import RecordRow from '../../components/RecordRow';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { usePalmWords } from '../Palms/usePalmWords.js';
 import { useWorkWords } from './useWorkWords.js';
 
 export default function WorkRow({ farmId, entry, onOpen }) {
-  const { format } = useWords();
+  const { t, format } = useWords();
   const { workIcon, workLabel, authorOf } = useWorkWords();
-  const palms = usePalmWords().palmsLabel(useGrove(farmId), palmsOf(entry));
+  const grove = useGrove(farmId);
+  const count = countPalmsOf(entry);
+  const palms =
+    count === 1
+      ? t('palms.numbers', { count, numbers: format.ranges(numbersOf(grove, palmsOf(entry))) })
+      : t('common.palmCount', { count });
   return (
     <RecordRow
       recordId={entry.id}
