@@ -20,5 +20,5 @@ export const MAX_CHANGE_CHARACTERS = 250000;
 /** One write is one stored value, and Android cannot read a value of more than about 2 MB. */
 export const MAX_WRITE_CHARACTERS = 900000;
 
-/** A photo travels as a data URI. */
-export const MAX_PHOTO_CHARACTERS = 390000;
+/** A photo travels as a data URI, in a request of under 400 kB that may also hold its miniature. */
+export const MAX_PHOTO_CHARACTERS = 355000;

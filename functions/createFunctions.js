@@ -3,10 +3,11 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { WAIT_MS } from '../domain/ai/limits.js';
 import { deleteAccount } from './account/deleteAccount.js';
 import { redeemPurchase } from './account/redeemPurchase.js';
 import { updateProfile } from './account/updateProfile.js';
-import { WAIT_MS } from '../domain/ai/limits.js';
+import { askAssistant } from './ai/askAssistant.js';
 import { diagnosePalm } from './ai/diagnosePalm.js';
 import { correctIdentification, identifyDate } from './ai/identifyDate.js';
 import { forSignedIn } from './forSignedIn.js';
@@ -55,6 +56,7 @@ export function createFunctions({ senderSecrets = [], modelSecrets = [], ...hand
     identifyDate: callable(forSignedIn(identifyDate), asksModel),
     correctIdentification: callable(forSignedIn(correctIdentification)),
     diagnosePalm: callable(forSignedIn(diagnosePalm), asksModel),
+    askAssistant: callable(forSignedIn(askAssistant), asksModel),
     markOverdueTasks: scheduled(markOverdueTasks, { schedule: '5 * * * *' }),
     warnOfExpiringDocuments: scheduled(warnOfExpiringDocuments, {
       schedule: '0 6 * * *',

@@ -16,6 +16,7 @@ export const {
   identifyDate,
   correctIdentification,
   diagnosePalm,
+  askAssistant,
   markOverdueTasks,
   warnOfExpiringDocuments,
 } = createFunctions({

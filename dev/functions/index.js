@@ -21,6 +21,7 @@ export const {
   identifyDate,
   correctIdentification,
   diagnosePalm,
+  askAssistant,
   markOverdueTasks,
   warnOfExpiringDocuments,
 } = createFunctions({

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { listen } from '../stack/command.js';
+import { assistant } from './assistant.js';
 import { diagnosis, identification } from './lookAtPhotos.js';
 
-const SUBJECTS = { identification, diagnosis };
+const SUBJECTS = { identification, diagnosis, assistant };
 
 export const sendJson = (response, status, body) =>
   response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));

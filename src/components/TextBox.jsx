@@ -6,7 +6,7 @@ import { useWords } from '../hooks/useWords.js';
 import { scriptOf } from './AppText';
 
 /** A bare text input. `ltr` is for numbers and addresses, which read that way in every language. */
-export default function TextBox({ label, value, onChange, ltr, ...rest }) {
+export default function TextBox({ label, value, onChange, ltr, style, ...rest }) {
   const { language, isRtl } = useWords();
   const { lineHeight, ...font } = fontStyle(
     scriptOf(value || rest.placeholder, language),
@@ -25,6 +25,7 @@ export default function TextBox({ label, value, onChange, ltr, ...rest }) {
         font,
         { textAlign: isRtl ? 'right' : 'left' },
         rest.multiline && [styles.tall, { lineHeight }],
+        style,
       ]}
       {...rest}
     />

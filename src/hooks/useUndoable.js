@@ -27,9 +27,9 @@ export function useUndoable() {
     },
 
     /** For edits, which upload at once: Undo is another write. */
-    async writeReversible({ changes, undo }, message) {
+    async writeReversible({ changes, undo }, message, onUndone) {
       await store.write(changes, { undo });
-      offerUndo({ message, onUndo: () => report(store.write(undo)) });
+      offerUndo({ message, onUndo: () => report(store.write(undo).then(onUndone)) });
     },
   };
 }

@@ -1,5 +1,6 @@
 import AccountScreen from '../screens/Account/AccountScreen';
 import AlertsScreen from '../screens/Alerts/AlertsScreen';
+import AssistantScreen from '../screens/Assistant/AssistantScreen';
 import CalendarScreen from '../screens/Calendar/CalendarScreen';
 import CalendarYearScreen from '../screens/Calendar/CalendarYearScreen';
 import DiagnosisResultScreen from '../screens/Diagnosis/DiagnosisResultScreen';
@@ -51,6 +52,7 @@ const SUPERVISOR = {
   ...EVERYONE,
   FarmHome: FarmHomeScreen,
   FarmMap: FarmMapScreen,
+  Assistant: AssistantScreen,
   Identify: IdentifyScreen,
   IdentifyResult: IdentifyResultScreen,
   Diagnosis: DiagnosisScreen,

@@ -12,6 +12,7 @@ import { location } from './location.js';
 import { otherApps } from './otherApps.js';
 import { photos } from './photos.js';
 import { becomeSoleInstance } from './soleInstance';
+import { speech } from './speech.js';
 
 const network = {
   isConnected: async () => (await getNetworkStateAsync()).isConnected,
@@ -52,6 +53,7 @@ export function createServices({ firebase, mappingPhone, ...handedIn }) {
     appState,
     location,
     photos,
+    speech,
     otherApps,
     mappingPhone: phoneNumberIn(mappingPhone),
     becomeSoleInstance,

@@ -29,6 +29,9 @@ export const selectFarms = (state) => farmsIn(state.feeds);
 
 export const selectFarm = (state, farmId) => selectRecord(state, farmFeed(farmId), 'farms', farmId);
 
+/** Whether the server has heard of a farm yet. */
+export const isUploaded = (state, farmId) => farmFeed(farmId) in state.cursors;
+
 export const selectGrove = (state, farmId) => selectCollection(state, farmFeed(farmId), 'palms');
 
 const lastItemByRecord = memoize(

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import { WAIT_MS } from '../../domain/ai/limits.js';
-import { farmFeed } from '../../domain/feeds.js';
 import {
   addressOfResult,
   queuedDraftName,
   selectQueuedPhotos,
 } from '../store/analysisSelectors.js';
+import { isUploaded } from '../store/selectors.js';
 import { recordFor } from '../store/view.js';
 
 const FUNCTIONS = { identifications: 'identifyDate', diagnoses: 'diagnosePalm' };
@@ -29,7 +29,7 @@ export function createPhotoQueue(store, sync, services) {
   }
 
   async function send({ entity, uri, problem, ...request }) {
-    if (!(farmFeed(request.farmId) in store.getState().cursors)) await sync.syncNow();
+    if (!isUploaded(store.getState(), request.farmId)) await sync.syncNow();
     const photo = uri ?? (await mediaStore.get(request.photoPath));
     if (entity === 'identifications') request.miniature = await photos.miniatureOf(photo);
     await backend.call(FUNCTIONS[entity], { ...request, photo }, WAIT_MS.phone);

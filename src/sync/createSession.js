@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { openDisk } from '../store/disk.js';
 import { openStore } from '../store/openStore.js';
+import { createChats } from './createChats.js';
 import { createPhotoQueue } from './createPhotoQueue.js';
 import { createSync } from './createSync.js';
 import { scheduleAlerts } from './scheduleAlerts.js';
@@ -17,6 +18,7 @@ export function createSession(services) {
   async function open(account) {
     const store = await openStore(services, account);
     const sync = createSync(store, services);
+    const chats = createChats(store, sync, services);
     const photoQueue = createPhotoQueue(store, sync, services);
     const listeners = [
       photoQueue,
@@ -26,7 +28,10 @@ export function createSession(services) {
     sync.subscribe(({ problem }) => problem === 'accountDeleted' && forgetUser());
     sync.resume();
     const announce = (alerts, describe) => scheduleAlerts(store, services, alerts, describe);
-    session.setState({ stage: 'signedIn', user: { store, sync, photoQueue, announce, listeners } });
+    session.setState({
+      stage: 'signedIn',
+      user: { store, sync, chats, photoQueue, announce, listeners },
+    });
   }
 
   async function restore() {

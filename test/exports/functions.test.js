@@ -25,11 +25,17 @@ test('the bundle imports exactly the packages that a deploy installs', () => {
   assert.deepEqual(new Set(imported), new Set(Object.keys(dependencies)));
 });
 
-test('the bundle loads, and only the functions that send mail are given its password', async () => {
+test('the bundle loads, and each secret goes only to the functions that use it', async () => {
   const callables = await import(inProject('functions', main));
-  const holders = Object.keys(callables).filter((name) =>
-    JSON.stringify(callables[name].__endpoint).includes('SMTP_PASSWORD'),
-  );
+  const holdersOf = (secret) =>
+    Object.keys(callables).filter((name) =>
+      JSON.stringify(callables[name].__endpoint).includes(secret),
+    );
 
-  assert.deepEqual(holders, ['inviteMember', 'requestSignInCode', 'warnOfExpiringDocuments']);
+  assert.deepEqual(holdersOf('SMTP_PASSWORD'), [
+    'inviteMember',
+    'requestSignInCode',
+    'warnOfExpiringDocuments',
+  ]);
+  assert.deepEqual(holdersOf('MODEL_API_KEY'), ['askAssistant', 'diagnosePalm', 'identifyDate']);
 });

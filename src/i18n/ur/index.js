@@ -2,6 +2,7 @@ import account from './account.json';
 import ailments from './ailments.json';
 import alerts from './alerts.json';
 import analysis from './analysis.json';
+import assistant from './assistant.json';
 import bulk from './bulk.json';
 import calendar from './calendar.json';
 import common from './common.json';
@@ -36,6 +37,7 @@ export default {
   ailments,
   alerts,
   analysis,
+  assistant,
   bulk,
   calendar,
   common,

@@ -1,4 +1,5 @@
 import Row from '../../components/Row';
+import AssistantTile from '../Assistant/AssistantTile';
 import CalendarTile from '../Calendar/CalendarTile';
 import FinanceTile from '../Finance/FinanceTile';
 import ProductionTile from '../Production/ProductionTile';
@@ -17,6 +18,7 @@ export default function FeatureTiles(tile) {
       <FinanceTile {...tile} />
       <TeamTile {...tile} />
       <CalendarTile {...tile} />
+      <AssistantTile {...tile} />
       <ToolsTile {...tile} />
     </Row>
   );

@@ -9,13 +9,14 @@ import TextField from '../../components/TextField';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import AreaPicker from '../Map/AreaPicker';
+import LeftOutPalms from './LeftOutPalms';
 import { usePalmWords } from './usePalmWords.js';
 
 const WAYS = ['numbers', 'variety', 'all'];
 
 /** Chooses palms, with a live count. Its value is a selection, for `selectPalms`. */
 export default function PalmSelector({ farmId, value, onChange, error }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const { varietyLabel } = usePalmWords();
   const grove = useGrove(farmId);
   const [isPicking, setIsPicking] = useState(false);
@@ -72,11 +73,7 @@ export default function PalmSelector({ farmId, value, onChange, error }) {
         />
       )}
       <Banner tone="brand" icon="palm" message={count > 0 && t('selector.chosen', { count })} />
-      <Banner
-        tone="warning"
-        message={missing.length > 0 && t('selector.missing', { numbers: format.ranges(missing) })}
-      />
-      <Banner tone="info" message={dead > 0 && t('selector.deadLeftOut', { count: dead })} />
+      <LeftOutPalms missing={missing} dead={dead} />
     </>
   );
 }

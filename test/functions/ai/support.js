@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach } from 'node:test';
 import { answerAsStandIn } from '../../../dev/model/startModel.js';
+import { askAssistant } from '../../../functions/ai/askAssistant.js';
 import { diagnosePalm } from '../../../functions/ai/diagnosePalm.js';
 import { identifyDate } from '../../../functions/ai/identifyDate.js';
 import { addressOfResult } from '../../../src/store/analysisSelectors.js';
 import { recordFor } from '../../../src/store/view.js';
 import { admin } from '../../support/admin.js';
+import { questionRequest } from '../../support/assistant.js';
 import { emulatorPhone } from '../../support/emulatorPhone.js';
 import { dateRequest, frondRequest } from '../../support/photos.js';
 import { watchedModel } from '../../support/watchedModel.js';
@@ -20,6 +22,7 @@ export const services = { ...admin, model: watch.model };
 export const FEATURES = [
   [identifyDate, dateRequest],
   [diagnosePalm, frondRequest],
+  [askAssistant, questionRequest],
 ];
 
 export const refused = (call, code) => assert.rejects(call, { code });
