@@ -171,3 +171,25 @@ test('a dragged palm shows above the thumb, and is flagged on top of another', a
   await user.sees('map.savePalms', { count: 59 });
   await expect(user.button('map.flags.crowded.title', { palms: 2 })).toBeHidden();
 });
+
+test('a block is deleted after a restart, when Undo no longer reaches it', async ({
+  user,
+  page,
+  map,
+  farm,
+}) => {
+  await farm.openGenerated();
+  await map.save();
+  await map.reopen();
+  await map.zoomBy(1);
+  await map.addBlock(centredBox(32, 24), 3);
+  await expect(user.button('map.grid.spacing')).toBeVisible();
+
+  await page.reload();
+  await user.shows(farm.name).tap();
+  await user.tap('home.openMap');
+  await user.tap('map.edit');
+  await user.tap('map.grid.spacing');
+  await user.tap('map.grid.deleteBlock');
+  await expect(user.button('map.saveChanges')).toBeDisabled();
+});

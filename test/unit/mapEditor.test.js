@@ -90,6 +90,39 @@ test('handwork stays on the ground when the grid slides, and goes with a new Gen
   assert.ok(!hasHandwork(editor.plan(), 'grid0'));
 });
 
+test('Generate on a saved farm carries on its slid or turned rows, and plants nothing between them', () => {
+  for (const degrees of [0, 20, 110]) {
+    const site = fit(generated(80, 48), [7, 41], degrees).move(31, [41.5, 22.5]).remove(31).save();
+    const full = fit(generated(104, 48), [7, 41], degrees).palms();
+    const editor = openEditor(site).moveCorner(1, [104, 0]).moveCorner(2, [104, 48]);
+    const offered = countGenerated(editor.plan(), site.grove, 'grid0', 8);
+    const added = editor.generate(8).palms().slice(site.palms.length);
+
+    assert.equal(added.length, offered);
+    assert.ok(added.length >= 16 && added.length <= 21, `${added.length} at ${degrees}°`);
+    for (const palm of added) assert.ok(full.some((point) => metresBetween(point, palm) < 0.05));
+  }
+});
+
+test('a gap and a moved palm outlast their points leaving the outline and coming back', () => {
+  const narrowed = generated(80, 48).move(10, [73, 44]).remove(20);
+  narrowed.moveCorner(2, [74, 48]).moveCorner(1, [74, 0]);
+  const widen = (editor) => editor.moveCorner(2, [80, 48]).moveCorner(1, [80, 0]);
+
+  const editor = widen(openEditor(blankSite(), draftOf(narrowed)));
+  assert.equal(editor.palms().length, 59);
+  assertAt(editor.palm(10), [73, 44]);
+  assert.equal(widen(narrowed.generate(8, 'grid0')).palms().length, 60);
+});
+
+test("back at the boundary, the spacing is the farm's and not the last block's", () => {
+  for (const editor of [generated(80, 48), openEditor(generated(80, 48).remove(51).save())]) {
+    editor.act('chooseStep', { step: 'grid' }).sketch('block', box(24, 12));
+    editor.act('choose', { choice: { spacingText: '6' } }).generate(6);
+    assert.equal(editor.act('chooseStep', { step: 'boundary' }).state.spacingText, '8');
+  }
+});
+
 test('an unsaved grid follows the outline, and cannot be saved while edges cross', () => {
   const editor = generated(80, 80).move(10, [77, 77]).moveCorner(1, [-20, 40]);
   assert.throws(editor.save, { code: 'edges-cross' });
@@ -116,6 +149,19 @@ test('a block takes its land from the unsaved grid, and its numbers continue', (
   assert.deepEqual([numbersOf(palms), farm.spacingM], [[[1, 42 + 32]], 8]);
   assertAt(palms[41], [52, 4]);
   assertAt(palms[42], [59, 45]);
+});
+
+test('a deleted block gives back its land, and a saved one still shows its spacing', () => {
+  const editor = generated(80, 48).sketch('block', box(24, 24)).generate(4);
+  editor
+    .sketch('block', box(24, 24, [56, 0]))
+    .generate(6)
+    .act('deleteBlock', { id: 'grid1' });
+  assert.equal(editor.palms().length, 60 - 9 + 16);
+
+  const site = editor.sketch('block', box(24, 24)).generate(3).save();
+  assert.deepEqual(numbersOf(site.palms), [[1, 60 - 18 + 16 + 64]]);
+  assert.deepEqual(openEditor(site).sight().spacings, [8, 3, 6]);
 });
 
 test('moving a saved palm writes that palm and nothing else', () => {

@@ -48,7 +48,18 @@ export default function EditorButtons({ editor, placing }) {
   }
   if (step === 'grid') {
     if (!fitting) return locate;
-    const { id, fit } = fitting;
+    const { id, fit, area } = fitting;
+    if (area && mode === 'spacing') {
+      return (
+        <MapTool
+          floating
+          danger
+          icon="trash"
+          label={t('map.grid.deleteBlock')}
+          onPress={() => act('deleteBlock', { id })}
+        />
+      );
+    }
     return (
       <NudgePad
         position={fit.anchor}

@@ -10,7 +10,7 @@ import {
 import { MAX_CORNERS, MAX_PALMS } from '../../../../domain/limits.js';
 import { palmId } from '../../../../domain/palms/ids.js';
 import { Refusal } from '../../../../domain/refusal.js';
-import { withGenerated, withGridsLaid, withRings } from './grids.js';
+import { withGenerated, withGridsLaid, withoutGrid, withRings } from './grids.js';
 import { ADDED, isOnLand, planOf, withoutPalms, withPalmAdded, withPalmAt } from './plan.js';
 import { showPlan } from './shown.js';
 
@@ -72,6 +72,7 @@ export const EDITS = {
     pivot: { id },
     mode: null,
   }),
+  deleteBlock: (plan, { id }, { grove }) => ({ plan: withoutGrid(plan, grove, id), mode: null }),
   fitGrid: (plan, { id, fit }, { grove }) => ({
     plan: withGridsLaid(plan, grove, { id, fit }),
     pivot: { id, position: fit.anchor },

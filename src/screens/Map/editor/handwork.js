@@ -35,9 +35,10 @@ export const hasHandwork = (plan, gridId) =>
 
 function withGridUntouched(plan, gridId) {
   const { [gridId]: _, ...removed } = plan.removed;
+  const gapsOffGrid = { ...plan.gapsOffGrid, [gridId]: [] };
   const moves = { ...plan.moves };
   for (const id of movedIn(plan, gridId)) delete moves[id];
-  return { ...plan, moves, removed };
+  return { ...plan, moves, removed, gapsOffGrid };
 }
 
 export const withoutHandwork = (plan, gridId) =>
@@ -52,22 +53,27 @@ export const withoutAddedOffLand = (plan) => withoutAdded(plan, (palm) => !isOnL
 export function withGridReplaced(plan, old, grid) {
   const grids = plan.grids.map((other) => (other === old ? grid : other));
   const moved = movedIn(plan, old.id);
-  const vacated = [
+  const indexes = [
     ...expandRanges(plan.removed[old.id] ?? []),
     ...moved.map((id) => parsePalmId(id).index),
   ];
-  if (vacated.length === 0) return { ...plan, grids };
+  const offGrid = plan.gapsOffGrid?.[old.id] ?? [];
+  if (indexes.length + offGrid.length === 0) return { ...plan, grids };
 
   const homes = palmsOfGrid(old);
-  const emptied = new Set(vacated.map((index) => cellOf(old.layout, homes[index])));
-  const gaps = palmsOfGrid(grid).flatMap((palm, index) =>
-    emptied.has(cellOf(old.layout, palm)) ? [palmId(grid.id, index)] : [],
+  const vacated = [...offGrid, ...indexes.map((index) => homes[index])];
+  const emptied = new Map(
+    vacated.map(({ lat, lng }) => [cellOf(old.layout, { lat, lng }), { lat, lng }]),
   );
+  const cells = palmsOfGrid(grid).map((palm) => cellOf(old.layout, palm));
+  const gaps = cells.flatMap((cell, index) => (emptied.has(cell) ? [palmId(grid.id, index)] : []));
+  for (const cell of cells) emptied.delete(cell);
+  const gapsOffGrid = { ...plan.gapsOffGrid, [grid.id]: [...emptied.values()] };
   const placed = moved
     .filter((id) => isKept(plan, id))
     .map((id) => ({ ...plan.moves[id], gridId: grid.id }));
   return withoutPalms(
-    { ...withGridUntouched(plan, old.id), grids, added: [...plan.added, ...placed] },
+    { ...withGridUntouched(plan, old.id), grids, gapsOffGrid, added: [...plan.added, ...placed] },
     gaps,
   );
 }

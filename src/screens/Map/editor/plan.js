@@ -27,6 +27,8 @@ export const planOf = ({ farm, grove }) => ({
   moves: {},
   /** A set of palms. */
   removed: {},
+  /** By grid id, the positions of emptied points that have left the grid, and may come back. */
+  gapsOffGrid: {},
   /** A shape being traced: `{ purpose, rings }`, for a 'hole', a 'block' or a 'removal'. */
   sketch: null,
   /** The saved plantings that the plan has made room for. */

@@ -52,6 +52,15 @@ const ACTIONS = {
   choose: (state, { choice }) => ({ ...state, refusal: null, ...choice }),
 };
 
+/** The spacing field also serves blocks, whose figure must not be offered for the whole farm. */
+function withFarmSpacing(state, { farm }) {
+  const { spacingM } = state.history.present.grids.find(({ area }) => !area) ?? farm;
+  return spacingM ? { ...state, spacingText: String(spacingM) } : state;
+}
+
 /** An action carries the `site`, `{ farm, grove }`, as it is at that moment. */
-export const reduceEditor = (state, { site, ...action }) =>
-  action.type in EDITS ? edit(state, action, site) : ACTIONS[action.type](state, action);
+export function reduceEditor(state, { site, ...action }) {
+  const next =
+    action.type in EDITS ? edit(state, action, site) : ACTIONS[action.type](state, action);
+  return next.step === 'boundary' && state.step !== 'boundary' ? withFarmSpacing(next, site) : next;
+}

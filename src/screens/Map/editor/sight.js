@@ -2,6 +2,7 @@ import { fitOf } from '../../../../domain/geometry/layout.js';
 import { centroidOf, enclosedBy, nearestOf } from '../../../../domain/geometry/measure.js';
 import { toPolygon } from '../../../../domain/geometry/rings.js';
 import { USUAL_SPACING_M } from './draft.js';
+import { savedSpacings } from './savedRows.js';
 import { crowded, leftOutside, standingPalms } from './shown.js';
 
 /** The grid being fitted, with the `fit` that turns it about the palm nearest the pivot. */
@@ -35,7 +36,7 @@ function chosenIn({ sketch }, shown, chosenIds) {
 export function sightOf(plan, shown, { step: wanted, pivot, chosenIds }, farm) {
   const step = plan.flaw ? 'boundary' : wanted;
   const spacings = [
-    shown.saved.length > 0 && farm.spacingM,
+    ...(shown.saved.length > 0 ? savedSpacings(shown.saved, farm) : []),
     ...plan.grids.map((grid) => grid.spacingM),
   ].filter(Boolean);
   const spacingM = spacings.length > 0 ? Math.min(...spacings) : USUAL_SPACING_M;
