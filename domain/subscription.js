@@ -29,3 +29,10 @@ export const daysLeft = ({ expiresAt }, now) =>
 export function coversEntry({ expiresAt }, madeAt, now) {
   return madeAt < expiresAt && now < expiresAt + UPLOAD_GRACE_MS;
 }
+
+/** An owner can always shut someone out, subscribed or not. */
+export const endsAccess = ({ entity, op, fields }) =>
+  entity === 'members' &&
+  op === 'update' &&
+  fields.archived === true &&
+  Object.keys(fields).length === 1;

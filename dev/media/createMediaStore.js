@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { find, keep } from './fileArea';
+import { erase, find, keep } from './fileArea';
 
 const UNSENT = 'dev/unsentPhoto/';
 const RETRY_MS = 3000;
@@ -29,6 +29,11 @@ export function createMediaStore(serverUrl) {
       await keep(path, uri);
       await AsyncStorage.setItem(UNSENT + path, '');
       return path;
+    },
+    async remove(path) {
+      await request(path, { method: 'DELETE' });
+      await AsyncStorage.removeItem(UNSENT + path);
+      await erase(encodeURIComponent(path));
     },
     get: async (path) => (await find(encodeURIComponent(path))) ?? request(path),
   };

@@ -1,1 +1,1 @@
-export { get as find, set as keep } from 'idb-keyval';
+export { del as erase, get as find, set as keep } from 'idb-keyval';

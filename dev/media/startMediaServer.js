@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { listen } from '../stack/command.js';
@@ -10,7 +10,13 @@ export async function startMediaServer({ port, host, folder }) {
     const file = path.join(folder, path.basename(request.url));
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Content-Type', 'text/plain');
-    (request.method === 'POST' ? writeFile(file, request) : readFile(file)).then(
+    response.setHeader('Access-Control-Allow-Methods', 'DELETE');
+    const actions = {
+      GET: () => readFile(file),
+      POST: () => writeFile(file, request),
+      DELETE: () => rm(file, { force: true }),
+    };
+    Promise.resolve(actions[request.method]?.()).then(
       (photo) => response.end(photo),
       () => response.writeHead(404).end(),
     );

@@ -31,12 +31,14 @@ const styles = StyleSheet.create({
   tray: {
     position: 'absolute',
     top: 64,
-    alignSelf: 'center',
-    width: 304,
+    start: 0,
+    end: 0,
+    alignItems: 'center',
     gap: SPACE.xs,
     pointerEvents: 'none',
   },
   alert: {
+    width: 304,
     padding: SPACE.md,
     backgroundColor: COLOR.hairline,
     borderRadius: RADIUS.sheet,

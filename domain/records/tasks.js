@@ -26,11 +26,13 @@ const plain = plainOperations({
   },
 });
 
-/** The stored `status` is for the server's query. Screens work it out from the day. */
+/** Notes who finished a task, and whose turn its photo is from. The `status` is for the server's query. */
 const withStatus = (operation) => ({
   ...operation,
   apply(before, change, context) {
-    const task = operation.apply(before, change, context);
+    const merged = operation.apply(before, change, context);
+    const photoOf = before?.photoPath === merged.photoPath ? before.photoOf : merged.assigneeId;
+    const task = { ...merged, photoOf };
     const stillOverdue = before?.status === 'overdue' && before.due === task.due;
     const doneBy = before?.doneAt === task.doneAt ? before.doneBy : context.author.uid;
     if (task.doneAt === null)

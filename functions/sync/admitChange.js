@@ -1,7 +1,7 @@
 import { applyChange, mayMakeChange } from '../../domain/changes/rules.js';
 import { PATH } from '../../domain/feeds.js';
 import { Refusal } from '../../domain/refusal.js';
-import { coversEntry } from '../../domain/subscription.js';
+import { coversEntry, endsAccess } from '../../domain/subscription.js';
 import { CONSEQUENCES } from './consequences.js';
 import { openHead } from './openHead.js';
 import { recountPalms } from './palmCount.js';
@@ -25,6 +25,7 @@ async function store(workspace, head, change, { author, stamp, madeAt }) {
 export async function admitChange(workspace, change, context) {
   const head = await openHead(workspace, change, context.author);
   const record = await readRecord(workspace, change);
+  if (record && change.op === 'create') CONSEQUENCES[change.entity]?.checkRepeat?.(change, record);
   if (head.deleted || record?.deleted) return;
 
   if (!record && change.op !== 'create') throw new Refusal('missing');
@@ -32,7 +33,7 @@ export async function admitChange(workspace, change, context) {
   // Staff work under their owner's subscription, in their own feed too.
   const payerId = context.author.employerId ?? head.ownerId;
   const { subscription } = await workspace.get(PATH.user(payerId));
-  if (!coversEntry(subscription, context.madeAt, workspace.now))
+  if (!endsAccess(change) && !coversEntry(subscription, context.madeAt, workspace.now))
     throw new Refusal('subscriptionLapsed');
 
   const ruling = CONSEQUENCES[change.entity]?.redirect?.(change, record);

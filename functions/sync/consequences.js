@@ -17,6 +17,7 @@ async function endFeed(workspace, feedId) {
 /**
  * What a change means beyond its own record. `check` may refuse it before anything is written, `follow`
  * then updates what depends on it, and `redirect` takes a change to a copy to the record that rules.
+ * A create that finds its record there changes nothing, unless `checkRepeat` refuses it.
  */
 export const CONSEQUENCES = {
   farms: {
@@ -68,6 +69,13 @@ export const CONSEQUENCES = {
     async follow(workspace, { change, before, after }) {
       await followMember(workspace, before, after);
       if (after.deleted) await endFeed(workspace, change.feedId);
+    },
+  },
+
+  payItems: {
+    // Another phone has used this month's salary id. That is harmless only if it posted the same.
+    checkRepeat({ fields }, stored) {
+      if (stored.amount !== fields.amount) throw new Refusal('salaryChangedElsewhere');
     },
   },
 

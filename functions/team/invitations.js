@@ -4,6 +4,7 @@ import { addressOf } from '../../domain/changes/recordChanges.js';
 import { PATH, userFeed } from '../../domain/feeds.js';
 import { Refusal } from '../../domain/refusal.js';
 import { idSchema, passes } from '../../domain/schemas.js';
+import { tierAt } from '../../domain/subscription.js';
 import { notify } from '../services/notify.js';
 import { knownLanguage } from '../signIn/codeMessages.js';
 import { documentId } from '../signIn/documentId.js';
@@ -52,6 +53,7 @@ export async function inviteMember(services, uid, { memberId, language }) {
   });
   if (!isOpen(member) || parseAddress(member.address).value !== member.address)
     throw new Refusal('addressInvalid');
+  if (tierAt(owner.subscription, services.clock.now()) === 'none') throw new Refusal('renewFirst');
   if (member.address === owner.address) throw new Refusal('ownAddress');
 
   await reserveSend(services.db, {

@@ -50,12 +50,6 @@ async function updateAccount(workspace, uid, member) {
         }
       : { ...user, role: 'owner' },
   );
-  if (member.archived)
-    await writeRecord(workspace, addressOf('members', member.id), {
-      ...member,
-      userId: null,
-      invitedAddress: null,
-    });
 }
 
 /** Makes a person's role, access and tasks agree with their record, in the transaction that changed it. */
@@ -75,6 +69,17 @@ export async function followMember(workspace, before, member) {
       await copyTasks(workspace, farmId, { assigneeId: member.id });
   }
   if (uid) await updateAccount(workspace, uid, member);
+
+  // An invitation was to one role, and does not outlast it.
+  const userId = member.archived ? null : (member.userId ?? null);
+  const isWithdrawn = member.invitedAddress && (member.archived || member.role !== before.role);
+  if (isWithdrawn || (member.archived && member.userId)) {
+    await writeRecord(workspace, addressOf('members', member.id), {
+      ...member,
+      userId,
+      invitedAddress: null,
+    });
+  }
 }
 
 /** Joins a member to an account, or with null parts them. */

@@ -32,7 +32,8 @@ export async function copyTask(workspace, farmId, task, memberId) {
   const member = await readRecord(workspace, addressOf('members', memberId));
   if (member.deleted) return;
   const farm = await readRecord(workspace, addressOf('farms', farmId));
-  const { id, title, due, timeZone, loggedAt, doneAt, photoPath } = task;
+  const { id, title, due, timeZone, loggedAt, doneAt } = task;
+  const photoPath = task.photoOf === memberId ? task.photoPath : null;
   const address = addressOf('assignments', memberId, id);
 
   if (task.deleted || farm.deleted) return writeCopy(workspace, address, { id, deleted: true });

@@ -36,6 +36,7 @@ function phoneNumberIn(setting) {
  *
  * - `mediaStore`: `save(uri)` keeps a photo, also offline, and resolves to a path. `get(path)` resolves
  *   to its data URI on any phone that may read the photo's record, and rejects if it is not there yet.
+ *   `remove(path)` erases it everywhere.
  * - `billing`: `getStatus()` resolves to the store's `{ tier, expiresAt, prices }`, with each paid tier's
  *   price as text. `purchase(tier)` and `restore()` resolve to a proof for the server, or null.
  * - `notifier`: `schedule(at, title, body)` resolves to an id for `cancel(id)`, fires at once if `at`

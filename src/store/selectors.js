@@ -1,4 +1,4 @@
-import { farmFeed } from '../../domain/feeds.js';
+import { farmFeed, userFeed } from '../../domain/feeds.js';
 import { memoize } from '../../domain/memoize.js';
 import { isRefused, refusalOf } from './outbox.js';
 
@@ -33,6 +33,14 @@ export const selectFarm = (state, farmId) => selectRecord(state, farmFeed(farmId
 export const isUploaded = (state, farmId) => farmFeed(farmId) in state.cursors;
 
 export const selectGrove = (state, farmId) => selectCollection(state, farmFeed(farmId), 'palms');
+
+/** The photos that go with an account: all of an owner's, and of staff only those in their own feed. */
+export function selectOwnPhotos({ account, feeds }) {
+  const own =
+    account.role === 'owner' ? Object.values(feeds) : [feeds[userFeed(account.uid)] ?? {}];
+  const records = own.flatMap((feed) => Object.values(feed).flatMap(listRecords));
+  return records.map((record) => record.photoPath).filter(Boolean);
+}
 
 const lastItemByRecord = memoize(
   (writes) => new Map(writes.flatMap(({ items }) => items.map((item) => [item.change.id, item]))),

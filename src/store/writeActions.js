@@ -1,6 +1,7 @@
 import { isValidChange, mayMakeChange } from '../../domain/changes/rules.js';
 import { MAX_WRITE_CHARACTERS } from '../../domain/limits.js';
 import { Refusal } from '../../domain/refusal.js';
+import { endsAccess } from '../../domain/subscription.js';
 import { barrierTo } from './barrier.js';
 import { writeName } from './layout.js';
 import { inSendingOrder, numberChanges, withDependents } from './outbox.js';
@@ -12,7 +13,7 @@ function check(state, changes, now) {
   const { account, feeds } = state;
   const addingFarm = changes.some(({ entity, op }) => entity === 'farms' && op === 'create');
   const barrier = barrierTo(state, now, { addingFarm });
-  if (barrier) throw new Refusal(barrier);
+  if (barrier && !changes.every(endsAccess)) throw new Refusal(barrier);
 
   for (const change of changes) {
     if (!isValidChange(change)) throw new Refusal('invalid');

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { Refusal } from '../../domain/refusal.js';
 import { openDisk } from '../store/disk.js';
 import { openStore } from '../store/openStore.js';
+import { selectOwnPhotos } from '../store/selectors.js';
 import { createChats } from './createChats.js';
 import { createPhotoQueue } from './createPhotoQueue.js';
 import { createSync } from './createSync.js';
@@ -81,6 +83,10 @@ export function createSession(services) {
     signOut,
 
     async deleteAccount() {
+      const { store, sync } = session.getState().user;
+      await sync.syncNow();
+      if (sync.getState().problem === 'unreachable') throw new Refusal('unreachable');
+      for (const path of selectOwnPhotos(store.getState())) await services.mediaStore?.remove(path);
       await backend.call('deleteAccount');
       await forgetUser();
     },

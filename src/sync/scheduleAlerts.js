@@ -22,8 +22,9 @@ async function reconcile(store, { notifier, clock }, alerts, describe) {
   try {
     for (const [key, { id, at, words }] of Object.entries(saved)) {
       if (at <= now) {
-        // One that has fired is remembered for as long as it could be listed again.
-        if (!wanted.has(key) && dayOf(at) < oldestNewsDay(today)) delete ledger[key];
+        // One that has fired is remembered while it could be listed again. Signing out lists none.
+        if (wanted.size > 0 && !wanted.has(key) && dayOf(at) < oldestNewsDay(today))
+          delete ledger[key];
       } else if (!wanted.has(key) || !isEqual(words, describe(wanted.get(key)))) {
         await notifier.cancel(id);
         delete ledger[key];

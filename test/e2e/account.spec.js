@@ -1,9 +1,11 @@
 import { crewOnFarm, giveTask } from '../support/crew.js';
+import { lapse } from '../support/lapse.js';
+import { ports } from '../support/stack.js';
 import { logOn } from '../support/work.js';
 import { expect, signIn, test } from './support/fixtures.js';
-import { lapse } from './support/lapse.js';
 import { openPalm } from './support/palms.js';
-import { atFarmHome, deskWithFarm, signedInUser } from './support/user.js';
+import { givePhoto } from './support/photos.js';
+import { atFarmHome, signedInUser } from './support/user.js';
 
 test('after a lapse records stay readable, writes stop before any form, and a purchase reopens them', async ({
   openPhone,
@@ -67,9 +69,17 @@ test('a purchase that the server missed is restored, and editing storage buys no
 test('an owner names themselves, and deleting the account clears both of their phones', async ({
   openPhone,
 }) => {
-  const { desk } = await deskWithFarm();
+  const { owner: desk, worker, farmId } = await crewOnFarm();
+  await giveTask(desk, farmId, worker.memberId);
+  await desk.sync();
   const other = await atFarmHome(openPhone, desk);
-  const user = await signedInUser(openPhone, { address: desk.account.address });
+  const user = await atFarmHome(openPhone, desk);
+  await user.text('tasks.title').tap();
+  await user.shows('Cut the dry fronds').tap();
+  const uploading = user.page.waitForResponse(new RegExp(`:${ports.media}/`));
+  await givePhoto(user, 'photo.gallery');
+  const photoUrl = (await uploading).url();
+  await user.page.reload();
   await user.tap('account.title');
   await user.tap('account.editName');
   await user.field('team.name').fill(' Grower ');
@@ -86,6 +96,7 @@ test('an owner names themselves, and deleting the account clears both of their p
       .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
       .not.toContain(desk.account.uid);
   }
+  expect((await fetch(photoUrl)).status).toBe(404);
   await signIn(user.page);
   await user.sees('farms.emptyTitle');
 });

@@ -107,6 +107,17 @@ test('a reassigned task leaves the worker, whose late "done" is refused, and can
   assert.equal(taskOn(supervisor, farmId, id).status, 'done');
 });
 
+test("a task's next assignee does not get the last one's photo", async () => {
+  const { owner, supervisor, worker, farmId, syncCrew } = await crewOnFarm();
+  const id = await giveTask(owner, farmId, supervisor.memberId, { photoPath: 'private' });
+  await owner.write(taskChanges.update(farmId, id, { assigneeId: worker.memberId }));
+  await syncCrew();
+  assert.deepEqual(
+    [tasksOf(worker)[0].photoPath, taskOn(owner, farmId, id).photoPath],
+    [null, 'private'],
+  );
+});
+
 test('taking a farm away clears it from both phones, and giving it back restores it', async () => {
   const { owner, supervisor, worker, farmId, syncCrew } = await crewOnFarm();
   await giveTask(owner, farmId, worker.memberId);

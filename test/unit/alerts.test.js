@@ -34,7 +34,7 @@ async function onFirstOfMarch() {
     phone.write(
       documentChanges.create(memberId, id, { title: 'residence', expiresOn, photoPath: null }),
     );
-  return { phone, clock, farmId, memberId, id, notified, addDocument };
+  return { phone, clock, notifier, farmId, memberId, id, notified, addDocument };
 }
 
 test('a document that expires on 31 March alerts now and on 24 March, once each', async () => {
@@ -45,6 +45,15 @@ test('a document that expires on 31 March alerts now and on 24 March, once each'
     await clock.advance(DAY);
     await phone.restart();
   }
+});
+
+test('an alert does not fire again after signing out and in', async () => {
+  const { phone, clock, notifier, notified, addDocument } = await onFirstOfMarch();
+  await addDocument('2026-03-31');
+  await notified();
+  await clock.advance(9 * DAY);
+  await scheduleAlerts(phone.store, { notifier, clock }, []);
+  assert.deepEqual(await notified(), ['expiring 03-01', 'expiring 03-24']);
 });
 
 test('with five days left there is one alert', async () => {

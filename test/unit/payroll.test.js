@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { newMember } from '../../dev/sample/records.js';
 import {
+  addPay,
   leaveChanges,
   memberChanges,
   payChanges,
@@ -74,11 +75,11 @@ test('over any months, what is paid and advanced equals the cost and what is sti
 });
 
 async function ownerWithMember() {
-  const { a, b, farmId } = await twoPhones();
+  const { server, a, b, farmId } = await twoPhones();
   const memberId = newId();
   await a.write(newMember(memberId, { name: 'Climber', farmIds: [farmId] }));
   await syncAll(a, b);
-  return { a, b, memberId };
+  return { server, a, b, memberId };
 }
 
 test('a salary is posted once, even from two offline phones, and a raise leaves it alone', async () => {
@@ -102,6 +103,29 @@ test('a salary is posted once, even from two offline phones, and a raise leaves 
     [1800],
   );
   assert.deepEqual(a.outbox(), ['hasPayroll']);
+});
+
+test('a salary that another phone has meanwhile deleted or set otherwise is refused, not dropped', async () => {
+  const { a, b, memberId } = await ownerWithMember();
+  const personOn = (phone) => selectPeople(phone.state())[0];
+  for (const month of ['2026-01', '2026-02']) {
+    await a.write(postSalaries([personOn(a)], month));
+    await b.write(addPay(personOn(b), { kind: 'salary', month, amount: 1800 }));
+  }
+  await a.write(payChanges.delete(memberId, personOn(a).payItems[0].id));
+  await syncAll(a, b);
+  assert.deepEqual(b.outbox(), ['salaryChangedElsewhere', 'salaryChangedElsewhere']);
+});
+
+test('after a lapse an owner can still archive someone, and nothing more', async () => {
+  const { server, a, b, memberId } = await ownerWithMember();
+  const edit = (fields) => a.write(memberChanges.update(memberId, memberId, fields));
+  server.subscribe(a.account, 'trial', -20);
+  await a.sync();
+  await assert.rejects(edit({ archived: true, name: 'Renamed' }), { code: 'renewFirst' });
+  await edit({ archived: true });
+  await syncAll(a, b);
+  assert.equal(selectPeople(b.state())[0].member.archived, true);
 });
 
 test('leave from 1 to 10 June is 10 days, and the server refuses an overlap from another phone', async () => {

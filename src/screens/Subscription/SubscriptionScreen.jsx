@@ -14,11 +14,13 @@ import StatusCard from './StatusCard';
 import TierCard from './TierCard';
 import { useSubscription } from './useSubscription.js';
 
+const RENEWAL_DAYS = 30;
+
 export default function SubscriptionScreen() {
   const { t, explain } = useWords();
   const { billing } = useServices();
   const callServer = useServerCall();
-  const current = useSubscription()?.tier;
+  const { tier: current, days } = useSubscription() ?? {};
   const [chosen, setChosen] = useState(PAID_TIERS.includes(current) ? 'premium' : 'standard');
   const [prices, setPrices] = useState(null);
 
@@ -42,7 +44,7 @@ export default function SubscriptionScreen() {
     else if (restoring) throw new Refusal('nothingToRestore');
   });
 
-  const isCurrent = chosen === current;
+  const isCurrent = chosen === current && days > RENEWAL_DAYS;
   const label = isCurrent
     ? t('subscription.current')
     : t('subscription.buy', { tier: t(`subscription.tiers.${chosen}`) });

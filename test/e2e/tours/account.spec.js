@@ -1,5 +1,5 @@
+import { lapse } from '../../support/lapse.js';
 import { inspect } from '../support/inspect.js';
-import { lapse } from '../support/lapse.js';
 import { freshSample } from '../support/sample.js';
 import { tour } from '../support/tour.js';
 import { signedInUser } from '../support/user.js';

@@ -5,6 +5,7 @@ import { memberChanges } from '../../../domain/changes/teamChanges.js';
 import { emulatorPhone } from '../../support/emulatorPhone.js';
 import { newId } from '../../support/headlessPhone.js';
 import { messagesTo, newAddress } from '../../support/inbox.js';
+import { lapse } from '../../support/lapse.js';
 
 const call = (phone, name, data) => phone.services.backend.call(name, data);
 
@@ -39,11 +40,20 @@ test('only the owner invites, and only the invited address accepts', async () =>
   await assert.rejects(answer(other), { code: 'invitationGone' });
 });
 
-test('correcting the address withdraws the invitation', async () => {
-  const { owner, memberId, address, answer } = await invited();
-  await owner.write(memberChanges.update(memberId, memberId, { address: newAddress() }));
-  await owner.sync();
-  await assert.rejects(answer(await emulatorPhone(address)), { code: 'invitationGone' });
+for (const fields of [{ address: newAddress() }, { role: 'supervisor' }, { archived: true }]) {
+  test(`a change of ${Object.keys(fields)} withdraws the invitation`, async () => {
+    const { owner, memberId, address, answer } = await invited();
+    await owner.write(memberChanges.update(memberId, memberId, fields));
+    await owner.write(memberChanges.update(memberId, memberId, { archived: false }));
+    await owner.sync();
+    await assert.rejects(answer(await emulatorPhone(address)), { code: 'invitationGone' });
+  });
+}
+
+test('nobody is invited after a lapse', async () => {
+  const { owner, invite } = await invited();
+  await lapse(owner);
+  await assert.rejects(invite(), { code: 'renewFirst' });
 });
 
 test('an account has one role', async () => {

@@ -1,6 +1,6 @@
-import { PATH } from '../../../domain/feeds.js';
-import { admin } from '../../support/admin.js';
-import { DAY } from '../../support/memory/clock.js';
+import { PATH } from '../../domain/feeds.js';
+import { admin } from './admin.js';
+import { DAY } from './memory/clock.js';
 
 /** Makes it so that an owner's trial, and their staff's copy of it, ended yesterday. */
 export async function lapse(owner, ...staff) {
