@@ -1,4 +1,5 @@
 import { mixed } from 'yup';
+import { memoize } from '../memoize.js';
 import { rangesInclude, rangesOf, subtractRanges } from '../ranges.js';
 import { withRule } from '../schemas.js';
 import { isVariety, nextPalmNumber } from './grove.js';
@@ -40,15 +41,20 @@ function selectLiving(grove, tests) {
   return resultOf(palmSetOfHits(living), { dead });
 }
 
+// A form asks about the same selection many times in one render.
+const selectorFor = memoize((grove) =>
+  memoize((selection) => {
+    if (selection.by === 'numbers') return selectNumbers(grove, selection);
+    if (selection.by === 'all') return selectLiving(grove, {});
+    return selectLiving(grove, { variety: isVariety(grove, selection.variety) });
+  }),
+);
+
 /**
  * The set of `palms` that a selection means, and their `count`. It also names the `missing` numbers,
  * counts the `dead` palms that it left out, and gives a `problem` if there is nothing to act on.
  */
-export function selectPalms(grove, selection) {
-  if (selection.by === 'numbers') return selectNumbers(grove, selection);
-  if (selection.by === 'all') return selectLiving(grove, {});
-  return selectLiving(grove, { variety: isVariety(grove, selection.variety) });
-}
+export const selectPalms = (grove, selection) => selectorFor(grove)(selection);
 
 export const selectionSchema = (grove) =>
   withRule(mixed(), (selection) => selectPalms(grove, selection).problem);

@@ -1,12 +1,14 @@
 import { useFormik, yupToFormErrors } from 'formik';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAction } from './useAction.js';
 import { useWords } from './useWords.js';
+
+const NO_ERRORS = {};
 
 function errorsIn(values, schema) {
   try {
     schema.validateSync(values, { abortEarly: false });
-    return {};
+    return NO_ERRORS;
   } catch (error) {
     return yupToFormErrors(error);
   }
@@ -32,16 +34,21 @@ export function useForm({ schema, initialValues, onSave }) {
   });
 
   // Worked out afresh, since a schema can depend on more than the values.
-  const errors = formik.submitCount > 0 ? errorsIn(formik.values, schema) : {};
-  return {
-    values: formik.values,
-    setValue: formik.setFieldValue,
-    /** Props for the control that edits one value. */
-    field: (name) => ({
-      value: formik.values[name],
-      onChange: (value) => formik.setFieldValue(name, value),
+  const errors = formik.submitCount > 0 ? errorsIn(formik.values, schema) : NO_ERRORS;
+  const { values, setFieldValue } = formik;
+  const field = useCallback(
+    (name) => ({
+      value: values[name],
+      onChange: (value) => setFieldValue(name, value),
       error: errors[name] && explain(errors[name]),
     }),
+    [values, errors, setFieldValue, explain],
+  );
+  return {
+    values,
+    setValue: setFieldValue,
+    /** Props for the control that edits one value. The function stays the same through a save. */
+    field,
     submit: formik.submitForm,
     dirty: formik.dirty,
     busy: saving.busy,

@@ -29,7 +29,7 @@ export default function ScreenGuard({ route, navigation, children }) {
   });
   useEffect(() => {
     if (farmIsGone) returnToFarms();
-  }, [farmIsGone]);
+  }, [farmIsGone, isFocused]);
 
   const renderFault = ({ resetErrorBoundary }) => (
     <FaultScreen

@@ -1,6 +1,6 @@
 import { newMember } from '../../dev/sample/records.js';
 import { addExpense, addSale } from '../../domain/changes/booksChanges.js';
-import { updateFarm } from '../../domain/changes/farmChanges.js';
+import { deleteFarm, updateFarm } from '../../domain/changes/farmChanges.js';
 import { dayOf } from '../../domain/days.js';
 import { yearOf } from '../../domain/periods.js';
 import { newId } from '../support/headlessPhone.js';
@@ -20,7 +20,7 @@ async function atFinance(openPhone, prepare = () => []) {
   const user = await atFarmHome(openPhone, desk);
   await user.untilSynced();
   await user.text('finance.title').tap();
-  return user;
+  return Object.assign(user, { desk, farmId });
 }
 
 const water = (farmId) =>
@@ -140,4 +140,17 @@ test('a farm is asked for its currency, and changing it converts nothing', async
   await user.tap('farms.currencyConfirm');
   await user.tap('common.save');
   await expect(rowWith(user, 'Expenses')).toContainText('KWD 100.500');
+});
+
+test('a farm deleted elsewhere leaves an open report, and Back returns to Farms', async ({
+  openPhone,
+}) => {
+  const user = await atFinance(openPhone, water);
+  await user.text('finance.report.title').tap();
+  await user.desk.write(deleteFarm(user.farmId));
+  await user.desk.sync();
+  await user.syncNow();
+  await user.sees('finance.report.noFarms');
+  await user.back();
+  await user.sees('farms.emptyTitle');
 });

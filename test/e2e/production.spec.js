@@ -113,3 +113,22 @@ test('a supervisor logs harvests, corrects only their own, and gets neither sale
   await expect(rowWith(user, '77 kg')).toBeHidden();
   await user.untilSynced();
 });
+
+test('any year can be chosen from the chart, and the forecast shows its working', async ({
+  openPhone,
+}) => {
+  const { desk, farmId } = await deskWithFarm();
+  for (let year = 2015; year <= 2021; year += 1) {
+    await harvestsOn(desk, farmId).log('1-10', 100 * (year - 2014), { date: `${year}-09-01` });
+  }
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  await user.text('production.title').tap();
+  await user.tap('production.earlier');
+  await user.radio('production.kgInYear', { kg: 100, year: '2015' }).tap();
+  await user.sees('production.byVariety', { year: '2015' });
+
+  await user.radio('production.pages.forecast').tap();
+  await expect(user.page.getByText('600 × 20 ÷ 10')).toBeVisible();
+  await expect(user.shows('1,200 kg')).toBeVisible();
+});

@@ -7,6 +7,7 @@ import NumberField from '../../components/NumberField';
 import PhotoField from '../../components/PhotoField';
 import SegmentsField from '../../components/SegmentsField';
 import TextField from '../../components/TextField';
+import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -33,7 +34,7 @@ export default function ExpenseEditorScreen({ route }) {
       ...record,
       amount: String(record?.amount ?? ''),
     },
-    onSave: save,
+    onSave: (all, changed) => save(all, changed).then(() => showToast(t('finance.saved'))),
   });
 
   const kinds = [

@@ -7,6 +7,7 @@ import FormScreen from '../../components/FormScreen';
 import Ledger from '../../components/Ledger';
 import NumberField from '../../components/NumberField';
 import TextField from '../../components/TextField';
+import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -28,7 +29,7 @@ export default function SaleEditorScreen({ route }) {
       kg: String(record?.kg ?? ''),
       unitPrice: String(record?.unitPrice ?? ''),
     },
-    onSave: save,
+    onSave: (all, changed) => save(all, changed).then(() => showToast(t('finance.saved'))),
   });
 
   const typed = (name) => parseNumber(form.values[name]) ?? 0;

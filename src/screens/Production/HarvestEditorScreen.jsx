@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   correctHarvest,
   deleteHarvest,
@@ -8,8 +8,6 @@ import { palmSetOf } from '../../../domain/palms/palmSet.js';
 import { selectionOf, selectPalms } from '../../../domain/palms/selection.js';
 import { findHarvest } from '../../../domain/production/harvests.js';
 import { harvestInputs } from '../../../domain/production/inputs.js';
-import Banner from '../../components/Banner';
-import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import { clearToasts } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
@@ -18,7 +16,6 @@ import { useToday } from '../../hooks/useToday.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
 import { useGrove, useRecord } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import PalmSelector from '../Palms/PalmSelector';
 import HarvestFields from './HarvestFields';
 
 /**
@@ -36,7 +33,7 @@ export default function HarvestEditorScreen({ route }) {
   const [harvest] = useState(() => record && findHarvest(record, palmId));
 
   const form = useForm({
-    schema: harvestInputs(grove, today, harvest),
+    schema: useMemo(() => harvestInputs(grove, today, harvest), [grove, today, harvest]),
     initialValues: () => ({
       selection: selectionOf(grove, harvest?.palms ?? palmSetOf(palmId ? [palmId] : [])),
       per: 'total',
@@ -65,18 +62,7 @@ export default function HarvestEditorScreen({ route }) {
       title={t(harvest ? 'production.correct' : 'production.log')}
       deletion={harvest && deleteHarvest(farmId, harvest)}
     >
-      {harvest?.palmId ? (
-        <Banner
-          tone="brand"
-          icon="palm"
-          message={t('production.thisPalmOnly', { number: form.values.selection.text })}
-        />
-      ) : (
-        <Card>
-          <PalmSelector farmId={farmId} {...form.field('selection')} />
-        </Card>
-      )}
-      <HarvestFields form={form} palms={selectPalms(grove, form.values.selection).palms} />
+      <HarvestFields farmId={farmId} field={form.field} onePalm={Boolean(harvest?.palmId)} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { kgOf } from '../../../domain/production/weights.js';
 import BarChart from '../../components/BarChart';
 import Card from '../../components/Card';
@@ -11,7 +12,7 @@ import { useHarvestWords } from './useHarvestWords.js';
 const YEARS_SHOWN = 5;
 
 /** Production by year, a few years at a time so that each bar is wide enough for a thumb. */
-export default function SeasonChart({ seasons, chosen, onChoose }) {
+export default memo(function SeasonChart({ seasons, chosen, onChoose }) {
   const { t, format } = useWords();
   const { weightLabel } = useHarvestWords();
   const later = seasons.length - 1 - seasons.indexOf(chosen);
@@ -52,4 +53,4 @@ export default function SeasonChart({ seasons, chosen, onChoose }) {
       />
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { yieldByVariety } from '../../../domain/production/seasons.js';
 import { kgOf } from '../../../domain/production/weights.js';
 import { GRADES } from '../../../domain/records/harvests.js';
@@ -9,7 +9,7 @@ import { useWords } from '../../hooks/useWords.js';
 import { usePalmWords } from '../Palms/usePalmWords.js';
 import { useHarvestWords } from './useHarvestWords.js';
 
-export default function SeasonShares({ farmId, season }) {
+export default memo(function SeasonShares({ farmId, season }) {
   const { t } = useWords();
   const { varietyLabel } = usePalmWords();
   const { weightLabel, gradeLabel } = useHarvestWords();
@@ -37,4 +37,4 @@ export default function SeasonShares({ farmId, season }) {
       </Section>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { seasonsOf } from '../../../domain/production/seasons.js';
 import Card from '../../components/Card';
 import Page from '../../components/Page';
@@ -15,13 +15,14 @@ const laterLogged = (a, b) => (a.loggedAt < b.loggedAt ? b : a);
 export default function Seasons({ farmId, header }) {
   const { t } = useWords();
   const harvests = useHarvests(farmId);
-  const seasons = seasonsOf(harvests);
+  // A saved harvest shows first, and the sums follow a moment later.
+  const seasons = seasonsOf(useDeferredValue(harvests));
   const [year, setYear] = useState();
   const chosen = seasons.find((season) => season.year === year) ?? seasons.at(-1);
   return (
     <Page>
       {header}
-      {chosen ? (
+      {chosen && harvests.length > 0 ? (
         <>
           <SeasonChart seasons={seasons} chosen={chosen} onChoose={setYear} />
           <Section title={t('production.lastLogged')}>
