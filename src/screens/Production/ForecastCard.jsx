@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { seasonEnd } from '../../../domain/production/forecast.js';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Disc from '../../components/Disc';
 import Ledger from '../../components/Ledger';
-import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { useWords } from '../../hooks/useWords.js';
 import { usePalmWords } from '../Palms/usePalmWords.js';
@@ -43,14 +43,14 @@ export default function ForecastCard({ forecast, year }) {
         <AppText role="heading" variant="section" style={styles.name}>
           {varietyLabel(variety)}
         </AppText>
-        {lacking && (
-          <Pill tone="neutral" icon="help-circle" label={t('production.forecast.noData')} />
-        )}
       </Row>
       {lacking ? (
-        <AppText variant="detail">
-          {t(`production.forecast.lacking.${lacking}`, { day: format.day(seasonEnd(year)) })}
-        </AppText>
+        <>
+          <Banner tone="neutral" icon="help-circle" message={t('production.forecast.noData')} />
+          <AppText variant="detail">
+            {t(`production.forecast.lacking.${lacking}`, { day: format.day(seasonEnd(year)) })}
+          </AppText>
+        </>
       ) : (
         <Working {...forecast} />
       )}
