@@ -23,8 +23,18 @@ export function dayIn(timeZone, moment) {
   return `${year}-${month}-${day}`;
 }
 
+/** A phone's list of zones is as old as its system, and iOS's has none for the sea. */
+export function knowsTimeZone(timeZone) {
+  try {
+    return Boolean(dayIn(timeZone, 0));
+  } catch {
+    return false;
+  }
+}
+
 /** Gives `todayIn(timeZone)` for one moment, cheap enough to ask for each of thousands of tasks. */
 export function daysAt(moment) {
   const days = {};
-  return (timeZone) => (days[timeZone] ??= dayIn(timeZone, moment));
+  return (timeZone) =>
+    (days[timeZone] ??= knowsTimeZone(timeZone) ? dayIn(timeZone, moment) : dayOf(moment));
 }

@@ -1,5 +1,5 @@
 import { number } from 'yup';
-import { dayIn } from '../days.js';
+import { knowsTimeZone } from '../days.js';
 import { farmFeed, memberFeed } from '../feeds.js';
 import { isPalmSet } from '../palms/palmSet.js';
 import { daySchema, idSchema, noteSchema, photoSchema, satisfying } from '../schemas.js';
@@ -22,7 +22,7 @@ const plain = plainOperations({
   editable: { ...TASK_FIELDS, ...PROGRESS_FIELDS },
   fixed: {
     loggedAt: moment.required(),
-    timeZone: satisfying((zone) => Boolean(dayIn(zone, 0))).required(),
+    timeZone: satisfying(knowsTimeZone).required(),
   },
 });
 

@@ -1,13 +1,17 @@
 import timeZoneAt from '@photostructure/tz-lookup';
+import { knowsTimeZone } from '../days.js';
 import { centroidOf } from '../geometry/measure.js';
 
 export const TASK_STATUSES = ['open', 'overdue', 'done'];
 
+const phoneTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 /** A task falls due by the farm's own day, wherever its owner is. An untraced farm is where the phone is. */
 export function timeZoneOf({ boundary }) {
-  if (!boundary) return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  if (!boundary) return phoneTimeZone();
   const { lat, lng } = centroidOf(boundary);
-  return timeZoneAt(lat, lng);
+  const timeZone = timeZoneAt(lat, lng);
+  return knowsTimeZone(timeZone) ? timeZone : phoneTimeZone();
 }
 
 /** `todayIn(timeZone)` comes from `daysAt`. */

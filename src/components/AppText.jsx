@@ -5,6 +5,8 @@ import { useWords } from '../hooks/useWords.js';
 
 // React Native mirrors 'left' in a right-to-left layout; a browser mirrors 'start'.
 const START = Platform.select({ web: 'start', default: 'left' });
+// Android ignores `writingDirection`, and orders a line by its first letter unless a mark leads it.
+const LEADING_MARK = Platform.select({ android: { ltr: '\u200e', rtl: '\u200f' }, default: {} });
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
 const DIGITS = /( ?\d(?:[\d,.:]*\d)? ?| · )/;
 
@@ -46,6 +48,7 @@ export default function AppText({
   };
   return (
     <Text dir={words.direction} style={[look, style]} {...rest}>
+      {LEADING_MARK[words.direction]}
       {script === 'ur' && typeof children === 'string'
         ? withClearDigits(children, TYPE[variant])
         : children}

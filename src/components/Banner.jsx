@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TONE } from '../constants/theme.js';
+import { useSpokenNotice } from '../hooks/useSpokenNotice.js';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
@@ -13,6 +14,7 @@ const ICONS = {
 
 /** A problem or a notice. With no message it takes no room. */
 export default function Banner({ message, tone = 'bad', icon = ICONS[tone] }) {
+  useSpokenNotice(tone === 'bad' && message);
   if (!message) return null;
   const { ink, fill } = TONE[tone];
   return (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLOR, RADIUS, SPACE } from '../constants/theme.js';
 import { useLock } from '../hooks/useBarrier.js';
+import { useSpokenNotice } from '../hooks/useSpokenNotice.js';
 import AppText from './AppText';
 
 /** The outlined box that every kind of input sits in. */
@@ -8,6 +9,7 @@ export const inputBox = (error) => [styles.box, error && styles.badBox];
 
 /** A label above a control, and its error or hint below. */
 export default function Field({ label, hint, error, style, children }) {
+  useSpokenNotice(error);
   return (
     <View style={[styles.field, useLock() && styles.locked, style]}>
       {label ? <AppText variant="label">{label}</AppText> : null}

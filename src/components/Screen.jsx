@@ -17,8 +17,9 @@ function ArrivalGuard() {
  */
 export default function Screen({ title, actions, footer, bare, children }) {
   const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the home bar, so the room left for that may lie under it too.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <Bar title={title} actions={actions} />
       {bare ? <View style={styles.screen}>{children}</View> : <Page>{children}</Page>}
       {footer && <View style={styles.footer}>{footer}</View>}

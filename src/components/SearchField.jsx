@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { COLOR, SPACE } from '../constants/theme.js';
+import { useAndroidBack } from '../hooks/useAndroidBack.js';
 import { useWords } from '../hooks/useWords.js';
 import { inputBox } from './Field';
 import Icon from './Icon';
@@ -8,6 +10,8 @@ import TextBox from './TextBox';
 
 export default function SearchField(input) {
   const { t } = useWords();
+  const clear = () => input.onChange('');
+  useAndroidBack(useIsFocused() && input.value !== '', clear);
   return (
     <View style={[inputBox(), styles.box]}>
       <Icon name="search" size={20} color={COLOR.quiet} />
@@ -17,7 +21,7 @@ export default function SearchField(input) {
           icon="close-circle"
           color={COLOR.quiet}
           label={t('common.clear')}
-          onPress={() => input.onChange('')}
+          onPress={clear}
         />
       ) : null}
     </View>

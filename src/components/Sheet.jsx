@@ -12,14 +12,19 @@ import { takeOverToasts } from './toast.js';
 import Toasts from './Toasts';
 
 /** A bottom sheet, open for as long as it is rendered. Its `footer` stays pinned. */
-export default function Sheet({ title, subtitle, onClose, footer, children }) {
+export default function Sheet({ title, subtitle, onClose, footer, children, ...modal }) {
   const { t } = useWords();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => takeOverToasts(), []);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose} {...modal}>
       <Mirrored>
-        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          onAccessibilityEscape={onClose}
+          style={[styles.stage, { paddingTop: top }]}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View style={styles.toasts}>
             <Toasts />

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { Platform, StyleSheet, View } from 'react-native';
+import { I18nManager, Platform, StyleSheet, View } from 'react-native';
 import { COLOR, TARGET } from '../constants/theme.js';
 import { useWords } from '../hooks/useWords.js';
 import Field, { inputBox } from './Field';
@@ -19,12 +19,14 @@ export default function SliderField({ label, valueText, hint, error, max, value,
         />
         <Slider
           aria-label={label}
+          accessibilityLabel={label}
           aria-valuemin={0}
           aria-valuemax={max}
           aria-valuenow={value}
           aria-valuetext={valueText}
-          // A browser mirrors the track but not the pointer, so only there is it turned round.
-          inverted={isRtl && Platform.OS === 'web'}
+          // Only Android's follows the layout. A browser mirrors the track but not the pointer, and
+          // iOS goes by the phone's own language.
+          inverted={Platform.select({ web: isRtl, ios: isRtl !== I18nManager.isRTL })}
           tapToSeek
           step={1}
           maximumValue={max}

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { fontStyle } from '../constants/fonts.js';
 import { COLOR, RADIUS, SPACE, TYPE } from '../constants/theme.js';
 import { useLock } from '../hooks/useBarrier.js';
@@ -19,11 +19,14 @@ export default function TextBox({ label, value, onChange, ltr, style, ...rest })
       readOnly={Boolean(useLock())}
       onChangeText={onChange}
       placeholderTextColor={COLOR.quiet}
+      // On iOS the page brings a growing box above the keyboard only if it does not scroll.
+      scrollEnabled={!rest.multiline || Boolean(rest.rows)}
       dir={ltr ? 'ltr' : 'auto'}
       style={[
         styles.input,
         font,
         { textAlign: isRtl ? 'right' : 'left' },
+        ltr && styles.leftToRight,
         rest.multiline && [styles.tall, { lineHeight }],
         style,
       ]}
@@ -43,5 +46,7 @@ const styles = StyleSheet.create({
     color: COLOR.forest,
     outlineColor: COLOR.frond,
   },
+  // A phone has no `dir`, and would show "1-20, 35" as "35 ,1-20".
+  leftToRight: Platform.select({ native: { direction: 'ltr', writingDirection: 'ltr' }, web: {} }),
   tall: { minHeight: 100, paddingVertical: SPACE.md, verticalAlign: 'top' },
 });

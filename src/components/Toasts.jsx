@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { COLOR, RADIUS, SHADOW, SPACE } from '../constants/theme.js';
+import { useSpokenNotice } from '../hooks/useSpokenNotice.js';
 import { useWords } from '../hooks/useWords.js';
 import AppText from './AppText';
 import Button from './Button';
@@ -10,6 +11,7 @@ import { useToasts } from './toast.js';
 
 function Strip({ message, icon = 'checkmark-circle', undo }) {
   const { t } = useWords();
+  useSpokenNotice(message);
   return (
     <Row role="status" style={[styles.strip, !undo && styles.untouchable]}>
       <Icon name={icon} color={COLOR.lime} />

@@ -1,6 +1,7 @@
 import { dateOf } from '../../domain/days.js';
 import { digitsOf, fromMinor } from '../../domain/money.js';
 import { writeRanges } from '../../domain/palms/numberRanges.js';
+import { withWesternDigits } from '../../domain/text.js';
 import { LANGUAGES } from './languages.js';
 
 /** Keeps a range, a signed number or a phone number in order inside right-to-left text. */
@@ -8,6 +9,9 @@ export const leftToRight = (text) => `\u2066${text}\u2069`;
 
 /** Keeps a name that a user typed, in any script, from reordering the sentence around it. */
 export const isolate = (text) => `\u2068${text}\u2069`;
+
+// On iOS, Hermes ignores a locale's choice of digits, so a figure may come in Arabic ones.
+const FIGURE = /\p{Nd}[\p{Nd},.٬٫]*/u;
 
 const formatters = new Map();
 
@@ -26,7 +30,9 @@ function number(value, maximumFractionDigits = 2, minimumFractionDigits = 0) {
 
 export function createFormat(language) {
   const date = (moment, options) =>
-    formatter('DateTimeFormat', LANGUAGES[language].locale, options).format(moment);
+    withWesternDigits(
+      formatter('DateTimeFormat', LANGUAGES[language].locale, options).format(moment),
+    );
   const shortDay = (day) => date(dateOf(day), { day: 'numeric', month: 'short', year: 'numeric' });
   const yearlyDay = (day) => date(dateOf(day), { day: 'numeric', month: 'short' });
 
@@ -43,9 +49,8 @@ export function createFormat(language) {
     const text = formatter('NumberFormat', LANGUAGES[language].locale, options).format(
       Math.abs(amount),
     );
-    return isolate(
-      amount < 0 ? text.replace(/\d[\d,.]*/, (figure) => leftToRight(`−${figure}`)) : text,
-    );
+    const figure = number(Math.abs(amount), digits, digits);
+    return isolate(text.replace(FIGURE, amount < 0 ? leftToRight(`−${figure}`) : figure));
   }
 
   return {

@@ -36,10 +36,18 @@ export default function GlCanvas({ ref, engine, view, label, onEvent }) {
     };
   }, []);
 
+  // A phone's web view would show a credit's link in place of the map, or not at all.
+  function handOverLink(click) {
+    const link = click.target.closest('a[href]');
+    if (!IS_DOM || !link) return;
+    click.preventDefault();
+    onEvent('link', link.href);
+  }
+
   return (
     <>
       <style>{RAISED_CREDITS}</style>
-      <div ref={container} dir="ltr" style={FILL} />
+      <div ref={container} dir="ltr" style={FILL} onClickCapture={handOverLink} />
     </>
   );
 }

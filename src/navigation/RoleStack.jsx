@@ -11,6 +11,9 @@ import WriteGate from './WriteGate';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a sideways drag anywhere goes back, also one that pans the map or moves a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const guard = ({ route, navigation, children }) => (
   <ScreenGuard route={route} navigation={navigation}>
     {isForWriting(route.name) ? <WriteGate route={route}>{children}</WriteGate> : children}
@@ -24,7 +27,7 @@ export default function RoleStack() {
   useEffect(() => clearToasts, []);
   return (
     <NavigationContainer key={role} direction={direction} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guard}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guard}>
         {Object.entries(ROUTES[role]).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

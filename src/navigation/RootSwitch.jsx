@@ -17,6 +17,9 @@ export default function RootSwitch() {
   useEffect(() => {
     session.start();
   }, [session]);
+  useEffect(() => {
+    if (stage !== 'starting') services.hideSplash();
+  }, [services, stage]);
 
   return (
     <SessionContext value={session}>

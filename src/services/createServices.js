@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import * as SplashScreen from 'expo-splash-screen';
 import { customRandom } from 'nanoid';
 import { AppState } from 'react-native';
 import { parseAddress } from '../../domain/address.js';
@@ -28,6 +29,12 @@ const appState = {
 function phoneNumberIn(setting) {
   const { kind, value } = parseAddress(setting);
   return kind === 'phone' ? value : undefined;
+}
+
+/** Keeps the splash up while the fonts and the saved farms load. Gives the way to end it. */
+function holdSplash() {
+  SplashScreen.preventAutoHideAsync();
+  return SplashScreen.hide;
 }
 
 /**
@@ -58,6 +65,7 @@ export function createServices({ firebase, mappingPhone, ...handedIn }) {
     otherApps,
     mappingPhone: phoneNumberIn(mappingPhone),
     becomeSoleInstance,
+    hideSplash: holdSplash(),
     ...handedIn,
   };
 }

@@ -29,8 +29,10 @@ async function pickWith(launch) {
   try {
     const { canceled, assets } = await launch({ mediaTypes: 'images' });
     return canceled ? null : await shrink(assets[0], LONGEST_SIDE);
-  } catch {
-    throw new Refusal('photoUnreadable');
+  } catch (error) {
+    // Up to Android 9 the camera asks for storage too, as it opens.
+    const wasDenied = error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    throw new Refusal(wasDenied ? 'cameraDenied' : 'photoUnreadable');
   }
 }
 

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
+import { showToast } from '../../components/toast.js';
 import { MAP_COLOR, PANEL_OVERLAP } from '../../constants/mapTheme.js';
 import { COLOR, SPACE } from '../../constants/theme.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -16,11 +17,13 @@ const CREDITS_HEIGHT = 36;
 
 /** The map of a `drawing`, with its children as notices at the top and `buttons` at the bottom. */
 export default function FarmMap({ drawing, handlers, buttons, children }) {
-  const { t } = useWords();
-  const { MapCanvas } = useServices();
+  const { t, explain } = useWords();
+  const { MapCanvas, otherApps } = useServices();
+  const link = (url) =>
+    otherApps.open(url).catch((error) => showToast(explain(error), 'alert-circle'));
   const { canvasRef, onEvent, isReady, hasImagery, hasFailed, retry, zoomBy } = useMapBridge(
     drawing,
-    handlers,
+    { ...handlers, link },
   );
 
   if (hasFailed) {

@@ -6,6 +6,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import NumberField from '../../components/NumberField';
 import { useAction } from '../../hooks/useAction.js';
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useWords } from '../../hooks/useWords.js';
 import StepHeading from './StepHeading';
@@ -19,6 +20,7 @@ export default function CodeStep({ address, onResend, onChangeAddress }) {
   const { t, format } = useWords();
   const session = useSession();
   const [typed, setTyped] = useState('');
+  useAndroidBack(true, onChangeAddress);
 
   const verifying = useAction((text = typed) => {
     if (!isComplete(text)) throw new Refusal('codeIncomplete');
