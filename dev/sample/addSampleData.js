@@ -1,22 +1,20 @@
 import { addDaysTo, dayOf } from '../../domain/days.js';
 import { PATH } from '../../domain/feeds.js';
-import { addFarms } from './farms.js';
-import { addSeasons } from './seasons.js';
-import { serverUser } from './serverUser.js';
-import { addTeam } from './team.js';
+import { addRecords } from './addRecords.js';
+import { hire, serverUser } from './serverUser.js';
 
 export const sampleAddress = (role, domain = 'sample.test') => `${role}@${domain}`;
 
 /** An owner, a supervisor and a worker on two farms, unless that owner already has records. */
 export async function addSampleData(services, domain) {
-  const sample = { services, day: (daysAhead) => addDaysTo(dayOf(Date.now()), daysAhead) };
+  const sample = {
+    services,
+    day: (daysAhead) => addDaysTo(dayOf(Date.now()), daysAhead),
+    hire: (...inputs) => hire(services, ...inputs),
+  };
   for (const role of ['owner', 'supervisor', 'worker'])
     sample[role] = await serverUser(services, sampleAddress(role, domain));
   const feeds = (await services.db.doc(PATH.user(sample.owner.account.uid)).get()).get('feeds');
-  if (Object.keys(feeds).length > 0) return sample;
-
-  Object.assign(sample, await addFarms(sample));
-  await addTeam(sample);
-  await addSeasons(sample);
+  if (Object.keys(feeds).length === 0) await addRecords(sample);
   return sample;
 }

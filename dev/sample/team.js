@@ -7,9 +7,8 @@ import {
 import { addMonthsTo, monthOf, monthsFrom } from '../../domain/periods.js';
 import { newId, newMember } from './records.js';
 import { firstSeason } from './seasons.js';
-import { hire } from './serverUser.js';
 
-export async function addTeam({ services, owner, supervisor, worker, north, siwa, day }) {
+export async function addTeam({ hire, owner, supervisor, worker, north, siwa, day }) {
   const foreman = {
     name: 'Foreman',
     role: 'supervisor',
@@ -19,8 +18,8 @@ export async function addTeam({ services, owner, supervisor, worker, north, siwa
   };
   const climber = { name: 'Climber', farmIds: [north.id], baseSalary: 1500, currency: 'SAR' };
   const irrigator = { name: 'Irrigator', farmIds: [siwa.id], baseSalary: 6000, currency: 'EGP' };
-  foreman.id = await hire(services, owner, supervisor, foreman);
-  climber.id = await hire(services, owner, worker, climber);
+  foreman.id = await hire(owner, supervisor, foreman);
+  climber.id = await hire(owner, worker, climber);
   const irrigatorId = newId();
   await owner.write(newMember(irrigatorId, irrigator));
   irrigator.id = irrigatorId;

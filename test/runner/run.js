@@ -19,6 +19,7 @@ function nodeTest(folders, args) {
 
 const SUITES = {
   unit: { run: (args) => nodeTest(['unit'], args) },
+  native: { run: (args) => launch('jest', args) },
   server: {
     emulators: true,
     // One file at a time, since they share a database.

@@ -1,6 +1,10 @@
+import { newMember } from '../../../dev/sample/records.js';
+import { addressOf } from '../../../domain/changes/recordChanges.js';
 import { farmFeed, PATH } from '../../../domain/feeds.js';
 import { applyBatch } from '../../../functions/sync/applyBatch.js';
+import { readRecord } from '../../../functions/sync/records.js';
 import { createWorkspace } from '../../../functions/sync/workspace.js';
+import { linkMember } from '../../../functions/team/membership.js';
 import { newId, openHeadlessPhone } from '../headlessPhone.js';
 import { DAY, manualClock } from './clock.js';
 
@@ -19,13 +23,16 @@ export function memoryServer() {
     query: async (collection) => under(collection).map((path) => [path, read(path)]),
   };
 
+  async function inTransaction(work) {
+    const workspace = createWorkspace(source, clock.now());
+    const result = await work(workspace);
+    for (const [path, document] of workspace.edits()) documents.set(path, document);
+    return result;
+  }
+
   const backend = {
-    async sendBatch(uid, batch) {
-      const workspace = createWorkspace(source, clock.now());
-      const verdicts = await applyBatch(workspace, { uid, ...overTheWire(batch) });
-      for (const [path, document] of workspace.edits()) documents.set(path, document);
-      return verdicts;
-    },
+    sendBatch: (uid, batch) =>
+      inTransaction((workspace) => applyBatch(workspace, { uid, ...overTheWire(batch) })),
     readTime: async () => clock.now(),
     readUser: async (uid) => read(PATH.user(uid)),
     async readPage({ feedId, entity, after, pageSize }) {
@@ -42,6 +49,8 @@ export function memoryServer() {
   return {
     documents,
     clock,
+    backend,
+    inTransaction,
     addUser(role = 'owner') {
       const account = { uid: newId(), role, address: `${role}@example.com` };
       const { uid, ...profile } = account;
@@ -62,6 +71,16 @@ export function memoryServer() {
       head.readers = granted ? [...head.readers, uid] : head.readers.filter((id) => id !== uid);
       if (granted) feeds[farmFeed(farmId)] = head.revisions;
       else delete feeds[farmFeed(farmId)];
+    },
+    /** Adds the `staff` user to the team, as an accepted invitation does. */
+    async hire(owner, staff, fields) {
+      staff.memberId = newId();
+      await owner.write(newMember(staff.memberId, { address: staff.account.address, ...fields }));
+      await inTransaction(async (workspace) => {
+        const member = await readRecord(workspace, addressOf('members', staff.memberId));
+        await linkMember(workspace, member, staff.account.uid);
+      });
+      return staff.memberId;
     },
     openPhone: (account, options) => openHeadlessPhone({ backend, clock, account, ...options }),
   };
