@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { LANGUAGES } from '../../src/i18n/languages.js';
 import {
   currentRoute,
@@ -77,6 +77,16 @@ test('with no Billing the plans say so, and nothing can be bought', async () => 
   await goTo('Subscription');
   expect(shows(t('problems.billingUnavailable'))).toBe(true);
   expect(screen.queryByLabelText(t('subscription.restore'))).toBeNull();
+});
+
+test("a link among the map's credits opens outside the app", async () => {
+  const MapCanvas = jest.fn(() => null);
+  await openAsOwner({ MapCanvas });
+  await goTo('FarmMap', { farmId: sample.north.id });
+
+  const [{ onEvent }] = MapCanvas.mock.lastCall;
+  await settle(() => onEvent('link', 'https://example.com/credits'));
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/credits');
 });
 
 test('a crash in one screen offers a way back, and loses neither a save nor typing', async () => {

@@ -5,6 +5,7 @@ import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
 import { useFarm, useIsOwner } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import MapCard from '../FarmHome/MapCard';
 import AreaPicker from './AreaPicker';
 import Legend from './Legend';
 import { LEGENDS } from './legends.js';
@@ -14,7 +15,7 @@ import SavedMap from './SavedMap';
 import { useFarmDrawing } from './useFarmDrawing.js';
 
 /** The map of a farm that has been traced. Nothing can be moved here. */
-export default function FarmMapScreen({ navigation, route }) {
+function TracedFarmScreen({ navigation, route }) {
   const { farmId, palmId } = route.params;
   const { t } = useWords();
   const isOwner = useIsOwner();
@@ -75,6 +76,17 @@ export default function FarmMapScreen({ navigation, route }) {
           onClose={() => setIsPicking(false)}
         />
       )}
+    </Screen>
+  );
+}
+
+/** The assistant can suggest the map of a farm that has none yet. */
+export default function FarmMapScreen(props) {
+  const farm = useFarm(props.route.params.farmId);
+  if (farm.boundary) return <TracedFarmScreen {...props} />;
+  return (
+    <Screen title={farm.name}>
+      <MapCard farm={farm} />
     </Screen>
   );
 }
