@@ -58,13 +58,6 @@ export default {
     ],
     'expo-image-picker',
     'expo-speech-recognition',
-    [
-      'expo-speech-recognition',
-      {
-        microphonePermission: 'Sinwan listens while you hold the button, and keeps no recording.',
-        speechRecognitionPermission: 'Sinwan turns what you say to the assistant into text.',
-      },
-    ],
     [file('plugins/withStorageSize.cjs'), 200],
   ],
 };
