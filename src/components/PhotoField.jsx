@@ -4,24 +4,19 @@ import { useServices } from '../hooks/useServices.js';
 import { useWords } from '../hooks/useWords.js';
 import Button from './Button';
 import Field from './Field';
-import Pair from './Pair';
 import Photo from './Photo';
+import PhotoButtons from './PhotoButtons';
 
 /** One optional photo, whose value is its path. Without a MediaStore it is not offered. */
 export default function PhotoField({ label, value, onChange }) {
   const { t } = useWords();
-  const { photos, mediaStore } = useServices();
-  const adding = useAction(async (pick) => {
-    const uri = await pick();
-    if (uri) await onChange(await mediaStore.save(uri));
-  });
+  const { mediaStore } = useServices();
   const removing = useAction(() => onChange(null));
   if (useLock()) return value && <Photo path={value} label={label} />;
   if (!mediaStore) return null;
 
-  const galleryKind = adding.error?.code === 'cameraDenied' ? 'main' : 'outline';
   return (
-    <Field label={label} error={adding.problem ?? removing.problem}>
+    <Field label={label} error={removing.problem}>
       {value ? (
         <>
           <Photo path={value} label={label} />
@@ -33,22 +28,7 @@ export default function PhotoField({ label, value, onChange }) {
           />
         </>
       ) : (
-        <Pair>
-          <Button
-            kind="outline"
-            icon="camera"
-            label={t('photo.camera')}
-            busy={adding.busy}
-            onPress={() => adding.run(photos.fromCamera)}
-          />
-          <Button
-            kind={galleryKind}
-            icon="images"
-            label={t('photo.gallery')}
-            busy={adding.busy}
-            onPress={() => adding.run(photos.fromGallery)}
-          />
-        </Pair>
+        <PhotoButtons onPhoto={async (uri) => onChange(await mediaStore.save(uri))} />
       )}
     </Field>
   );

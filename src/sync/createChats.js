@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { WAIT_MS } from '../../domain/ai/limits.js';
 import { preview } from '../../domain/assistant/proposals.js';
 import { summarise } from '../../domain/assistant/summary.js';
-import { chatDraftName, selectChat } from '../store/chatSelectors.js';
+import { chatDraftName, selectChat, selectOrphanedChats } from '../store/chatSelectors.js';
 import { isUploaded } from '../store/selectors.js';
 
 const MOST_EXCHANGES = 50;
@@ -50,6 +50,14 @@ export function createChats(store, sync, { backend, newId }) {
     );
   }
 
+  const clear = (farmId) => edit(farmId, () => null);
+
+  // A chat holds its farm's figures, so it goes when the farm does. A failure is met at the next sync.
+  sync.subscribe(({ syncedAt }, before) => {
+    if (syncedAt !== before.syncedAt)
+      Promise.allSettled(selectOrphanedChats(store.getState()).map(clear));
+  });
+
   return Object.assign(asking, {
     /** Asks a question, or with its `id`, asks it again. `onKept` is called once it is on the disk. */
     async send({ id = newId(), question }, context, onKept) {
@@ -68,6 +76,6 @@ export function createChats(store, sync, { backend, newId }) {
     /** Closes a card as 'saved', 'undone' or 'cancelled'. */
     settle: (farmId, id, outcome) =>
       edit(farmId, (chat) => chat.map((each) => (each.id === id ? settled(each, outcome) : each))),
-    clear: (farmId) => edit(farmId, () => null),
+    clear,
   });
 }

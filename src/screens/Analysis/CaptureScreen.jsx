@@ -1,14 +1,17 @@
 import Card from '../../components/Card';
 import List from '../../components/List';
+import PhotoButtons from '../../components/PhotoButtons';
 import RowsCard from '../../components/RowsCard';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import { useBarrier } from '../../hooks/useBarrier.js';
 import { useWords } from '../../hooks/useWords.js';
-import PhotoButtons from './PhotoButtons';
+import RenewalNotice from '../Subscription/RenewalNotice';
 
 /** Its children say what to photograph. Below them is the history, and the camera is under the thumb. */
 export default function CaptureScreen({ analyses, renderRow, onPhoto, children, ...screen }) {
   const { t } = useWords();
+  const footer = useBarrier() ? <RenewalNotice /> : <PhotoButtons kind="main" onPhoto={onPhoto} />;
   const header = (
     <>
       {children}
@@ -16,7 +19,7 @@ export default function CaptureScreen({ analyses, renderRow, onPhoto, children, 
     </>
   );
   return (
-    <Screen bare footer={<PhotoButtons onPhoto={onPhoto} />} {...screen}>
+    <Screen bare footer={footer} {...screen}>
       <List
         tabIndex={0}
         items={analyses}

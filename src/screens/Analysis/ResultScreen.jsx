@@ -1,7 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { recordChanges } from '../../../domain/changes/recordChanges.js';
-import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -17,7 +16,7 @@ import Verdict from './Verdict';
 
 /** One photo, from the queue to its result, which `Findings` shows. */
 export default function ResultScreen({ entity, Findings, ...screen }) {
-  const { t, explain, format } = useWords();
+  const { t, explain } = useWords();
   const navigation = useNavigation();
   const { photoQueue } = useUser();
   const { farmId, id } = useRoute().params;
@@ -25,6 +24,7 @@ export default function ResultScreen({ entity, Findings, ...screen }) {
   const analysis = analyses.find((each) => each.id === id);
   const queued = analysis?.queued;
   const status = useQueueStatus(queued);
+  const isAnalysing = status?.state === 'analysing';
   const retrying = useAction(() => photoQueue.retry(queued));
   // With no MediaStore the photo leaves the disk once analysed, but it can stay on this screen.
   const [atHand] = useState(queued?.uri);
@@ -47,18 +47,15 @@ export default function ResultScreen({ entity, Findings, ...screen }) {
         <Photo path={analysis.photoPath} atHand={atHand} label={t('photo.title')} height={180} />
       )}
       {queued ? (
-        <Verdict {...status} busy={status.state === 'analysing'} note={t('analysis.kept')}>
+        <Verdict {...status} busy={isAnalysing} note={t('analysis.kept')}>
           <Banner message={retrying.problem ?? (queued.problem && explain(queued.problem))} />
         </Verdict>
       ) : (
-        <>
-          <Findings farmId={farmId} result={analysis} />
-          <AppText variant="caption" centered>
-            {t('analysis.model', { name: format.isolate(analysis.model) })}
-          </AppText>
-        </>
+        <Findings farmId={farmId} result={analysis} />
       )}
-      <DeleteAnalysis queued={queued} deletion={recordChanges(entity).delete(holderId, id)} />
+      {!isAnalysing && (
+        <DeleteAnalysis queued={queued} deletion={recordChanges(entity).delete(holderId, id)} />
+      )}
     </Screen>
   );
 }

@@ -9,9 +9,19 @@ import { COLOR, TONE } from '../../constants/theme.js';
 import { useWords } from '../../hooks/useWords.js';
 import ConfidenceBar from './ConfidenceBar';
 
-/** What was found, and how sure the model is if it gave a `confidence`. */
-export default function Verdict({ title, note, icon, tone, confidence, busy, children }) {
-  const { t } = useWords();
+/** What was found, which `model` found it, and how sure it is if it gave a `confidence`. */
+export default function Verdict({
+  title,
+  subtitle,
+  note,
+  model,
+  icon,
+  tone,
+  confidence,
+  busy,
+  children,
+}) {
+  const { t, format } = useWords();
   const inDoubt = isUncertain(confidence);
   return (
     <Card aria-live="polite">
@@ -21,6 +31,7 @@ export default function Verdict({ title, note, icon, tone, confidence, busy, chi
           <AppText role="heading" variant="title">
             {title}
           </AppText>
+          {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
           {inDoubt && <Pill icon="help-circle" tone="warning" label={t('analysis.uncertain')} />}
         </View>
         {busy && <ActivityIndicator color={COLOR.frond} aria-hidden />}
@@ -34,6 +45,9 @@ export default function Verdict({ title, note, icon, tone, confidence, busy, chi
       )}
       {children}
       {note ? <AppText variant="detail">{note}</AppText> : null}
+      {model && (
+        <AppText variant="caption">{t('analysis.model', { name: format.isolate(model) })}</AppText>
+      )}
     </Card>
   );
 }

@@ -6,9 +6,11 @@ import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { useAction } from '../../hooks/useAction.js';
+import { useBarrier } from '../../hooks/useBarrier.js';
 import { useSelector, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { selectChat } from '../../store/chatSelectors.js';
+import RenewalNotice from '../Subscription/RenewalNotice';
 import ChatActions from './ChatActions';
 import Composer from './Composer';
 import Exchange from './Exchange';
@@ -24,6 +26,7 @@ export default function AssistantScreen({ route }) {
   const { turnOf } = useChatWords(records);
   const chat = useSelector(selectChat, farmId);
   const asking = useStore(chats);
+  const barrier = useBarrier();
   const page = useRef(null);
 
   const sending = useAction((exchange, onKept) => {
@@ -39,7 +42,11 @@ export default function AssistantScreen({ route }) {
       title={t('assistant.title')}
       actions={hasBegun && <ChatActions farmId={farmId} busy={sending.busy} onAsk={ask} />}
       footer={
-        <Composer farmId={farmId} busy={sending.busy} problem={sending.problem} onSend={ask} />
+        barrier ? (
+          <RenewalNotice />
+        ) : (
+          <Composer farmId={farmId} busy={sending.busy} problem={sending.problem} onSend={ask} />
+        )
       }
     >
       <Page
@@ -47,7 +54,7 @@ export default function AssistantScreen({ route }) {
         onContentSizeChange={() => hasBegun && page.current?.scrollToEnd({ animated: false })}
       >
         <Banner tone="brand" icon="chatbubbles" message={t('assistant.intro')} />
-        {!hasBegun && (
+        {!hasBegun && !barrier && (
           <Section title={t('assistant.suggestions')}>
             <Suggestions onAsk={ask} />
           </Section>

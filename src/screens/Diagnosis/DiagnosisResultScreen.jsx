@@ -16,7 +16,7 @@ function Findings({ farmId, result: diagnosis }) {
   const [ailment, palm] = [AILMENTS[result], palmOf(diagnosis)];
   return (
     <>
-      <Verdict {...verdictOf(diagnosis)} note={subjectOf(diagnosis)}>
+      <Verdict {...verdictOf(diagnosis)} subtitle={subjectOf(diagnosis)} model={diagnosis.model}>
         <Banner icon="megaphone" message={ailment?.report && t('diagnosis.report')} />
       </Verdict>
       {(ailment ? ['treatment', 'signs'] : ['advice']).map((topic) => (

@@ -15,7 +15,7 @@ function Findings({ farmId, result }) {
   const verdictOf = useIdentifyVerdict();
   return (
     <>
-      <Verdict {...verdictOf(result)}>
+      <Verdict {...verdictOf(result)} model={result.model}>
         <Correction farmId={farmId} result={result} />
       </Verdict>
       {!result.corrected && result.alternatives.length > 0 && (

@@ -3,6 +3,7 @@ import { photoOf } from '../../support/photos.js';
 import { atAssistant, holdToTalk, openTool, refuseCalls, say } from '../support/ai.js';
 import { setAirplaneMode } from '../support/fixtures.js';
 import { inspect } from '../support/inspect.js';
+import { openPalm } from '../support/palms.js';
 import { givePhoto } from '../support/photos.js';
 import { tour } from '../support/tour.js';
 import { atFarmHome, deskWithFarm } from '../support/user.js';
@@ -31,7 +32,10 @@ tour('photo analysis', async ({ openPhone, language }) => {
   await user.back();
   await user.back();
 
-  await user.text('diagnosis.title').tap();
+  await inspectAt('identify.hint', 'photo-tools');
+  await user.back();
+  await openPalm(user, 7);
+  await user.tap('diagnosis.start');
   await inspectAt('analysis.noHistory', 'diagnosis');
   await user.radio('diagnosis.parts.trunk').tap();
   const photograph = () =>
@@ -51,6 +55,9 @@ tour('photo analysis', async ({ openPhone, language }) => {
   await user.back();
   await user.text('ailments.redPalmWeevil.name').scrollIntoViewIfNeeded();
   await inspectAt('analysis.states.waiting', 'diagnosis-history');
+  await user.back();
+  await user.button('diagnosis.start').scrollIntoViewIfNeeded();
+  await inspectAt('diagnosis.start', 'palm-diagnoses');
 });
 
 tour('the assistant', async ({ openPhone, language }) => {

@@ -7,6 +7,7 @@ import { askAssistant } from '../../../functions/ai/askAssistant.js';
 import { describePalms, farmRecords, questionRequest } from '../../support/assistant.js';
 import { crewOnFarm } from '../../support/crew.js';
 import { replying } from '../../support/watchedModel.js';
+import { words } from '../../support/words.js';
 import { refused, services, watch } from './support.js';
 
 const { owner, supervisor, farmId } = await crewOnFarm();
@@ -83,4 +84,16 @@ test('an oversized or odd request never reaches the model', async () => {
   ])
     await refused(ask(owner, fields), 'invalid');
   assert.equal(watch.requests.length, 0);
+});
+
+test('the stand-in answers each suggested question in each language', async () => {
+  const summary = summarise(farmRecords(owner, farmId), '');
+  for (const language of ['en', 'ar', 'ur']) {
+    for (const subject of ['Water', 'Calendar', 'PalmList', 'Tasks', 'Production']) {
+      const question = words(language)(`assistant.questions.${subject}`);
+      const { text, screen } = await ask(supervisor, { language, question, summary });
+      assert.equal(screen, subject, question);
+      assert.doesNotMatch(text, language === 'en' ? /undefined|NaN/ : /[a-z]/i);
+    }
+  }
 });

@@ -1,12 +1,12 @@
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import Pair from '../../components/Pair';
-import { useAction } from '../../hooks/useAction.js';
-import { useServices } from '../../hooks/useServices.js';
-import { useWords } from '../../hooks/useWords.js';
+import { useAction } from '../hooks/useAction.js';
+import { useServices } from '../hooks/useServices.js';
+import { useWords } from '../hooks/useWords.js';
+import Banner from './Banner';
+import Button from './Button';
+import Pair from './Pair';
 
-/** The camera is the main action, until it is denied. */
-export default function PhotoButtons({ onPhoto }) {
+/** The camera is a button of this `kind`. Once it is denied, the gallery becomes the main action. */
+export default function PhotoButtons({ kind = 'outline', onPhoto }) {
   const { t } = useWords();
   const { photos } = useServices();
   const taking = useAction(async (pick) => {
@@ -19,7 +19,7 @@ export default function PhotoButtons({ onPhoto }) {
       <Banner message={taking.problem} />
       <Pair>
         <Button
-          kind={isDenied ? 'outline' : 'main'}
+          kind={isDenied ? 'outline' : kind}
           icon="camera"
           label={t('photo.camera')}
           busy={taking.busy}
