@@ -6,6 +6,7 @@ const LOCALES = { en: 'en-US', ar: 'ar-SA', ur: 'ur-PK' };
 
 const PROBLEMS = {
   'not-allowed': 'microphoneDenied',
+  'language-not-supported': 'speechLanguage',
   'no-speech': 'nothingHeard',
   'speech-timeout': 'nothingHeard',
 };
@@ -13,6 +14,15 @@ const PROBLEMS = {
 // Loaded late, because the library throws wherever its native half is missing, as it is in Expo Go.
 const loadRecogniser = async () =>
   (await import('expo-speech-recognition')).ExpoSpeechRecognitionModule;
+
+let lateStart;
+
+/** iOS reports the end at once if it is stopped while still starting, and then opens the microphone. */
+function stopOnRelease(recogniser, signal) {
+  signal.addEventListener('abort', () => recogniser.stop());
+  lateStart?.remove();
+  lateStart = recogniser.addListener('start', () => signal.aborted && recogniser.stop());
+}
 
 function transcribe(recogniser, { language, signal, onWords }) {
   return new Promise((resolve, reject) => {
@@ -31,7 +41,7 @@ function transcribe(recogniser, { language, signal, onWords }) {
       },
     }).map(([event, listener]) => recogniser.addListener(event, listener));
 
-    signal.addEventListener('abort', () => recogniser.stop());
+    stopOnRelease(recogniser, signal);
     recogniser.start({
       lang: LOCALES[language],
       interimResults: true,

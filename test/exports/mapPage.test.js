@@ -41,7 +41,7 @@ function installBridge(props) {
   };
 }
 
-test('the map page of a phone export draws palms and reports a drag', async (context) => {
+test('the map page of a phone export draws palms, and reports a drag and a link', async (context) => {
   const folder = await mkdtemp(path.join(tmpdir(), 'sinwan-map-page-'));
   context.after(() => rm(folder, { recursive: true }));
   await exportApp(inProject('dev'), folder, ['--platform', 'android', '--no-bytecode']);
@@ -65,4 +65,14 @@ test('the map page of a phone export draws palms and reports a drag', async (con
   await page.evaluate(() => window._domRefProxy.run('chooseTool', 'palms'));
   await stroke(page, [[centre, centre.map((at) => at + 20)]]);
   await eventually(events).toContainEqual(['palmDrop', expect.objectContaining({ index: 24 })]);
+
+  // The sample imagery's credit has no link, where Mapbox's has several.
+  const link = 'about:blank#credits';
+  const wasFollowed = await page.evaluate((href) => {
+    const credit = Object.assign(document.createElement('a'), { href });
+    document.querySelector('[class*=gl-ctrl-bottom]').append(credit);
+    return credit.dispatchEvent(new MouseEvent('click', { bubbles: true, cancelable: true }));
+  }, link);
+  expect(wasFollowed).toBe(false);
+  await eventually(events).toContainEqual(['link', link]);
 });

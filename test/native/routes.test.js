@@ -98,7 +98,7 @@ describe.each(Object.keys(ROUTES))('every route of the %s opens', (role) => {
 
 test('every route that needs only a farm opens on one with nothing in it', async () => {
   const farmId = newId();
-  await sample.owner.write(createFarm(farmId, { name: 'Bare Land' }));
+  await sample.owner.write(createFarm(farmId, { name: 'Bare Land', currency: 'SAR' }));
   const extra = await extraParams('owner');
   await openRoutes('owner', (name) => !extra[name] && { farmId });
 });
