@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { dateOf, dayOf } from './days.js';
+import { addDaysTo, dateOf, dayOf, daysBetween } from './days.js';
 
 // A period is `{ from, to }`, two days that it includes. A month is YYYY-MM.
 
@@ -34,4 +34,15 @@ export function monthsFrom(first, last) {
   if (first > last) return [];
   const starts = eachMonthOfInterval({ start: dateOf(first), end: dateOf(last) });
   return starts.map((start) => monthOf(dayOf(start)));
+}
+
+/** The period of the same length, `steps` later: counted in months if it is made of whole ones. */
+export function shiftPeriod({ from, to }, steps) {
+  const [first, last] = [monthOf(from), monthOf(to)];
+  if (from !== wholeMonth(first).from || to !== wholeMonth(last).to) {
+    const days = steps * (daysBetween(from, to) + 1);
+    return { from: addDaysTo(from, days), to: addDaysTo(to, days) };
+  }
+  const shifted = (month) => wholeMonth(addMonthsTo(month, steps * monthsFrom(first, last).length));
+  return { from: shifted(first).from, to: shifted(last).to };
 }

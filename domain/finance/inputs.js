@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { MAX_AMOUNT } from '../limits.js';
-import { moneyInput } from '../money.js';
+import { moneyInput, toMinor } from '../money.js';
 import { EXPENSE_FIELDS, SALE_FIELDS } from '../records/books.js';
 import { daySchema, decimalSchema, pastDaySchema, withRule } from '../schemas.js';
 import { isRecurring } from './recurring.js';
@@ -8,15 +8,23 @@ import { isRecurring } from './recurring.js';
 /** A price for a kilogram may be finer than its currency: only the sale's amount is rounded. */
 export const PRICE_DECIMALS = 4;
 
+const saleFigures = object({
+  kg: SALE_FIELDS.kg,
+  unitPrice: withRule(
+    decimalSchema(PRICE_DECIMALS).concat(SALE_FIELDS.unitPrice),
+    (price, { kg }) => price * kg > MAX_AMOUNT && 'totalTooBig',
+  ),
+});
+
 export const saleInputs = (today) =>
-  object({
-    ...SALE_FIELDS,
-    date: pastDaySchema(today),
-    unitPrice: withRule(
-      decimalSchema(PRICE_DECIMALS).concat(SALE_FIELDS.unitPrice),
-      (price, { kg }) => price * kg > MAX_AMOUNT && 'totalTooBig',
-    ),
-  });
+  object({ ...SALE_FIELDS, ...saleFigures.fields, date: pastDaySchema(today) });
+
+/** What a sale comes to while it is being typed, in minor units: null until it could be saved. */
+export function typedSaleAmount(typed, currency) {
+  if (!saleFigures.isValidSync(typed)) return null;
+  const { kg, unitPrice } = saleFigures.cast(typed);
+  return toMinor(unitPrice, currency, kg);
+}
 
 export const expenseInputs = (currency, today) =>
   object({

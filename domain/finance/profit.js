@@ -65,7 +65,15 @@ export function palmValueOf({ palmValue, currency }, grove) {
   return { living, minor: palmValue === null ? null : toMinor(palmValue, currency, living) };
 }
 
-export function spentOnAssets(farm, expenses, today) {
-  const books = { farm, sales: [], expenses: expenses.filter(({ isAsset }) => isAsset) };
-  return profitOf(farmEntries(books, ALL_TIME, today)).assets;
+/** What some expenses, assets or recurring costs have come to so far. */
+export function spentOn(farm, expenses, today) {
+  const spent = profitOf(farmEntries({ farm, sales: [], expenses }, ALL_TIME, today));
+  return spent.expenses + spent.assets;
 }
+
+export const spentOnAssets = (farm, expenses, today) =>
+  spentOn(
+    farm,
+    expenses.filter(({ isAsset }) => isAsset),
+    today,
+  );

@@ -7,10 +7,13 @@ const MONTHS_APART = { monthly: 1, yearly: 12 };
 
 export const isRecurring = ({ recurring }) => recurring in MONTHS_APART;
 
-/** `[{ from, amount }]`, earliest first. Before the first of them, the cost's own amount holds. */
-export const priceChangesOf = ({ prices = {} }) =>
+/**
+ * `[{ from, amount }]`, earliest first. The first payment is always the cost's own amount, so a
+ * change that its day has since been moved past no longer counts.
+ */
+export const priceChangesOf = ({ date, prices = {} }) =>
   Object.keys(prices)
-    .filter((from) => prices[from] !== null)
+    .filter((from) => from > date && prices[from] !== null)
     .sort()
     .map((from) => ({ from, amount: prices[from] }));
 

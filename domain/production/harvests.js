@@ -41,3 +41,9 @@ export const harvestsOfPalm = (harvests, palmId) =>
 /** What is left of a record's group, or with a `palmId`, that palm's part. */
 export const findHarvest = (record, palmId) =>
   palmId ? harvestsOfPalm(harvestsIn(record), palmId)[0] : harvestsIn(record)[0];
+
+export const lastLogged = (harvests) =>
+  harvests.reduce(
+    (last, harvest) => (last.loggedAt < harvest.loggedAt ? harvest : last),
+    harvests[0],
+  );

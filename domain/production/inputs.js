@@ -9,6 +9,9 @@ import { totalKg, weightOf } from './weights.js';
 
 export const WEIGHED_PER = ['total', 'each'];
 
+/** More than this on one palm is likelier a slip than a crop, so the form asks for a second look. */
+export const DOUBTFUL_KG_A_PALM = 400;
+
 /** What people say about a new harvest, or to correct the `harvest`. */
 export function harvestInputs(grove, today, harvest) {
   const apart = harvest && !harvest.palmId ? palmsApart(harvest) : {};

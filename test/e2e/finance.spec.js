@@ -4,6 +4,7 @@ import { deleteFarm, updateFarm } from '../../domain/changes/farmChanges.js';
 import { dayOf } from '../../domain/days.js';
 import { yearOf } from '../../domain/periods.js';
 import { newId } from '../support/headlessPhone.js';
+import { lapse } from '../support/lapse.js';
 import { rowWith, saveForm } from './support/books.js';
 import { expect, setAirplaneMode, test } from './support/fixtures.js';
 import { givePhoto } from './support/photos.js';
@@ -25,6 +26,16 @@ async function atFinance(openPhone, prepare = () => []) {
 
 const water = (farmId) =>
   addExpense(farmId, { id: newId(), category: 'water', amount: 100.5, date: today });
+
+const lastYearsRent = (farmId) =>
+  addExpense(farmId, {
+    id: newId(),
+    category: 'rent',
+    amount: 500,
+    recurring: 'monthly',
+    date: `${lastYear}-01-31`,
+    endsOn: `${lastYear}-12-31`,
+  });
 
 test('check 9: farms in two currencies have two totals, and each opens its records', async ({
   openPhone,
@@ -153,4 +164,52 @@ test('a farm deleted elsewhere leaves an open report, and Back returns to Farms'
   await user.sees('finance.report.noFarms');
   await user.back();
   await user.sees('farms.emptyTitle');
+});
+
+test('a sale outside the period says so, and the arrows reach its year', async ({ openPhone }) => {
+  const user = await atFinance(openPhone);
+  await user.tap('finance.addSale');
+  await saveForm(user, {
+    'production.weight': '10',
+    'finance.unitPrice': '5',
+    'common.date': `${lastYear - 1}-12-20`,
+  });
+  await user.sees('finance.savedOutside', { day: `20 Dec ${lastYear - 1}` });
+  await user.tap('finance.earlier');
+  await user.tap('finance.earlier');
+  await expect(rowWith(user, 'Income')).toContainText('SAR 50');
+});
+
+test('an edit that rewrites past payments shows both sums first', async ({ openPhone }) => {
+  const user = await atFinance(openPhone, lastYearsRent);
+  await user.text('finance.recurring.title').tap();
+  await rowWith(user, 'Rent and fees').tap();
+  const warning = user.page.getByText('paid so far');
+  await user.radio('finance.recurrences.none').tap();
+  await expect(warning).toContainText(/SAR\s6,000.+SAR\s500/);
+  await user.radio('finance.recurrences.monthly').tap();
+  await expect(warning).toBeHidden();
+  await user.field('common.amount').fill('600');
+  await expect(warning).toContainText(/SAR\s6,000.+SAR\s7,200/);
+});
+
+test('after a lapse a recurring cost and the water plan can only be read', async ({
+  openPhone,
+}) => {
+  const user = await atFinance(openPhone, lastYearsRent);
+  await lapse(user.desk);
+  await user.syncNow();
+  await user.text('finance.recurring.title').tap();
+  await rowWith(user, 'Rent and fees').tap();
+  await expect(user.field('common.amount')).toHaveValue('500');
+  await expect(user.button('finance.recurring.newPrice')).toBeHidden();
+  const stop = user.page.getByRole('checkbox');
+  await stop.tap({ force: true });
+  await expect(stop).toBeChecked();
+
+  await user.page.reload();
+  await user.shows('North Grove').tap();
+  await user.text('water.title').tap();
+  await user.sees('water.estimate');
+  await expect(user.picker('water.soil')).toBeHidden();
 });

@@ -132,3 +132,26 @@ test('any year can be chosen from the chart, and the forecast shows its working'
   await expect(user.page.getByText('600 × 20 ÷ 10')).toBeVisible();
   await expect(user.shows('1,200 kg')).toBeVisible();
 });
+
+test('a second grade takes the same palms, and their page adds up the year', async ({
+  openPhone,
+}) => {
+  const { user } = await atNewHarvest(openPhone);
+  await user.field('selector.numbers').fill('7');
+  await user.field('production.weight').fill('4500');
+  await user.sees('production.doubtful', { kg: 400 });
+  await saveForm(user, { 'production.weight': '45' });
+  await user.sees('production.lastLogged');
+  await user.tap('production.log');
+  await user.text('production.samePalms').tap();
+  await user.picker('production.grade').selectOption('B');
+  await saveForm(user, { 'production.weight': '20' });
+  await user.sees('production.lastLogged');
+  await user.back();
+
+  await openPalm(user, 7);
+  await expect(user.shows('65 kg')).toBeVisible();
+  await rowWith(user, '20 kg', 'Grade B').tap();
+  await user.sees('production.thisPalmOnly', { number: '7' });
+  await expect(user.field('selector.numbers')).toBeHidden();
+});

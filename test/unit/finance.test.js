@@ -5,7 +5,7 @@ import { NEW_EXPENSE } from '../../domain/changes/booksChanges.js';
 import { setOnPalms } from '../../domain/changes/palmChanges.js';
 import { addDaysTo } from '../../domain/days.js';
 import { entriesOf } from '../../domain/finance/entries.js';
-import { expenseInputs, saleInputs } from '../../domain/finance/inputs.js';
+import { expenseInputs, saleInputs, typedSaleAmount } from '../../domain/finance/inputs.js';
 import {
   entriesBehind,
   expensesByCategory,
@@ -16,7 +16,7 @@ import {
 import { nextDueDay } from '../../domain/finance/recurring.js';
 import { timelineOf } from '../../domain/finance/timeline.js';
 import { unpostedMonths } from '../../domain/finance/unposted.js';
-import { ALL_TIME, monthOf, wholeYear } from '../../domain/periods.js';
+import { ALL_TIME, monthOf, shiftPeriod, wholeMonth, wholeYear } from '../../domain/periods.js';
 import { twoPhones } from '../support/memory/twoPhones.js';
 import { palmsNumbered } from '../support/work.js';
 
@@ -127,6 +127,33 @@ test('a new price applies from its day, and stopping keeps the past', () => {
     [500, 500, 600, 600],
   );
   assert.equal(nextDueDay(rent, '2026-04-30'), undefined);
+});
+
+test('a first payment moved past a new price costs the amount that the form shows', () => {
+  const prices = { '2026-03-01': 600, '2026-12-01': 800 };
+  const rent = expense(700, { recurring: 'monthly', date: '2026-10-01', prices });
+  assert.equal(profitIn({ expenses: [rent] }).expenses, 2_200_00);
+});
+
+test('a period steps by its own length, in months where it is made of them', () => {
+  assert.deepEqual(shiftPeriod(wholeYear(2025), -1), wholeYear(2024));
+  assert.deepEqual(shiftPeriod(wholeMonth('2028-01'), 1), { from: '2028-02-01', to: '2028-02-29' });
+  assert.deepEqual(shiftPeriod({ from: '2026-01-01', to: '2026-03-31' }, -1), {
+    from: '2025-10-01',
+    to: '2025-12-31',
+  });
+  assert.deepEqual(shiftPeriod({ from: '2026-12-21', to: '2026-12-27' }, 1), {
+    from: '2026-12-28',
+    to: '2027-01-03',
+  });
+});
+
+test('a sale being typed has an amount only once it could be saved', () => {
+  const amountOf = (kg, unitPrice) => typedSaleAmount({ kg, unitPrice }, 'SAR');
+  assert.equal(amountOf('١٢٫٥', '7,35'), 91_88);
+  for (const slip of ['', '-5', '1,500', 'ten', '9'.repeat(30)]) {
+    assert.deepEqual([amountOf(slip, '5'), amountOf('5', slip)], [null, null], slip);
+  }
 });
 
 test('a report has one total for each currency, with payroll split or unallocated', () => {

@@ -61,7 +61,7 @@ export default function EntriesScreen({ navigation, route }) {
       {adding && (
         <AddButton
           label={t(adding.label)}
-          onPress={() => navigation.navigate(adding.editor, { farmId, preset })}
+          onPress={() => navigation.navigate(adding.editor, { farmId, period, preset })}
         />
       )}
     </Screen>

@@ -7,15 +7,18 @@ import NumberField from '../../components/NumberField';
 import PhotoField from '../../components/PhotoField';
 import SegmentsField from '../../components/SegmentsField';
 import TextField from '../../components/TextField';
-import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import CategoryField from './CategoryField';
+import PastChange from './PastChange';
 import PriceChanges from './PriceChanges';
 import ScheduleFields from './ScheduleFields';
+import { useBooksEditor } from './useBooksEditor.js';
+
+const ADD_TITLES = { expense: 'finance.addExpense', asset: 'finance.addAsset' };
+const EDIT_TITLES = { expense: 'finance.editExpense', asset: 'finance.editAsset' };
 
 /** Adds an expense, asset or recurring cost, starting from any `preset` fields, or corrects one. */
 export default function ExpenseEditorScreen({ route }) {
@@ -23,9 +26,10 @@ export default function ExpenseEditorScreen({ route }) {
   const today = useToday();
   const { farmId, id, preset } = route.params;
   const { currency } = useFarm(farmId);
-  const { record, save, deletion } = useRecordEditor(farmId, 'expenses', id);
+  const { record, save, deletion } = useBooksEditor('expenses', route.params);
+  const schema = expenseInputs(currency, today);
   const form = useForm({
-    schema: expenseInputs(currency, today),
+    schema,
     initialValues: {
       ...NEW_EXPENSE,
       category: '',
@@ -34,7 +38,7 @@ export default function ExpenseEditorScreen({ route }) {
       ...record,
       amount: String(record?.amount ?? ''),
     },
-    onSave: (all, changed) => save(all, changed).then(() => showToast(t('finance.saved'))),
+    onSave: save,
   });
 
   const kinds = [
@@ -42,11 +46,13 @@ export default function ExpenseEditorScreen({ route }) {
     { value: true, label: t('finance.asset') },
   ];
   const hasPast = record && isRecurring(record) && isRecurring(form.values);
+  const edited =
+    record && schema.isValidSync(form.values) && schema.cast(form.values, { stripUnknown: true });
   return (
     <FormScreen
       form={form}
       deletion={deletion}
-      title={t(id ? 'finance.editExpense' : 'finance.addExpense')}
+      title={t((id ? EDIT_TITLES : ADD_TITLES)[form.values.isAsset ? 'asset' : 'expense'])}
     >
       <Card>
         <SegmentsField
@@ -64,6 +70,7 @@ export default function ExpenseEditorScreen({ route }) {
         />
         {hasPast && <PriceChanges farmId={farmId} id={id} currency={currency} />}
       </Card>
+      {edited && <PastChange farmId={farmId} id={id} edited={edited} />}
       <ScheduleFields form={form} canStop={hasPast} />
       <Card>
         <PhotoField label={t('finance.receipt')} {...form.field('receiptPath')} />

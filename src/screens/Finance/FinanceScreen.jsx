@@ -7,12 +7,12 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import Pair from '../../components/Pair';
-import PeriodPicker from '../../components/PeriodPicker';
 import Screen from '../../components/Screen';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import SyncBadge from '../Sync/SyncBadge';
+import BooksPeriod from './BooksPeriod';
 import Categories from './Categories';
 import Holdings from './Holdings';
 import MonthlyChart from './MonthlyChart';
@@ -22,7 +22,7 @@ import UnpostedSalaries from './UnpostedSalaries';
 import { useBooks } from './useBooks.js';
 
 export default function FinanceScreen({ navigation, route }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const { farmId } = route.params;
   const farm = useFarm(farmId);
   const [scope, setScope] = useState({ farmIds: [farmId], period: wholeYear(yearOf(useToday())) });
@@ -37,25 +37,20 @@ export default function FinanceScreen({ navigation, route }) {
     );
   }
 
-  const open = (editor) => () => navigation.navigate(editor, { farmId });
+  const { period } = scope;
+  const open = (editor) => () => navigation.navigate(editor, { farmId, period });
   const footer = (
     <Pair>
       <Button kind="outline" label={t('finance.addSale')} onPress={open('SaleEditor')} />
       <Button label={t('finance.addExpense')} onPress={open('ExpenseEditor')} />
     </Pair>
   );
-  const { period } = scope;
   const about = { scope, currency: farm.currency };
   return (
     <Screen {...frame} footer={footer}>
-      <PeriodPicker value={period} onChange={(chosen) => setScope({ ...scope, period: chosen })} />
+      <BooksPeriod value={period} onChange={(chosen) => setScope({ ...scope, period: chosen })} />
       <Banner tone="info" message={entries.length === 0 && t('finance.emptyMessage')} />
-      <ProfitCard
-        {...about}
-        title={farm.name}
-        detail={format.period(period)}
-        profit={profitOf(entries)}
-      />
+      <ProfitCard {...about} title={farm.name} profit={profitOf(entries)} />
       <UnpostedSalaries scope={scope} />
       <Card flush>
         <ListRow

@@ -3,6 +3,7 @@ import { priceChangesOf } from '../../../domain/finance/recurring.js';
 import { toMinor } from '../../../domain/money.js';
 import Button from '../../components/Button';
 import Ledger from '../../components/Ledger';
+import { useLock } from '../../hooks/useBarrier.js';
 import { useRecord } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 
@@ -10,6 +11,7 @@ export default function PriceChanges({ farmId, id, currency }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const cost = useRecord(farmId, 'expenses', id);
+  const lock = useLock();
   if (!cost) return null;
 
   const open = (from) => navigation.navigate('PriceEditor', { farmId, id, from });
@@ -21,12 +23,14 @@ export default function PriceChanges({ farmId, id, currency }) {
   return (
     <>
       {lines.length > 0 && <Ledger lines={lines} />}
-      <Button
-        kind="outline"
-        icon="pricetag"
-        label={t('finance.recurring.newPrice')}
-        onPress={open}
-      />
+      {!lock && (
+        <Button
+          kind="outline"
+          icon="pricetag"
+          label={t('finance.recurring.newPrice')}
+          onPress={open}
+        />
+      )}
     </>
   );
 }

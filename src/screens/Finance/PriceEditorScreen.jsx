@@ -24,7 +24,7 @@ export default function PriceEditorScreen({ route }) {
   const form = useForm({
     schema: priceInputs(cost, currency),
     initialValues: {
-      from: from ?? nextDueDay(cost, today) ?? today,
+      from: from ?? nextDueDay(cost, cost.date > today ? cost.date : today) ?? today,
       amount: String(cost.prices?.[from] ?? ''),
     },
     onSave(price) {

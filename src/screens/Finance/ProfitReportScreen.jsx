@@ -3,13 +3,13 @@ import { entriesOf } from '../../../domain/finance/entries.js';
 import { profitReport } from '../../../domain/finance/profit.js';
 import { wholeYear, yearOf } from '../../../domain/periods.js';
 import Banner from '../../components/Banner';
-import PeriodPicker from '../../components/PeriodPicker';
 import Screen from '../../components/Screen';
 import { useToday } from '../../hooks/useToday.js';
 import { useSelector } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { selectFarms } from '../../store/selectors.js';
 import SyncBadge from '../Sync/SyncBadge';
+import BooksPeriod from './BooksPeriod';
 import CurrencyTotal from './CurrencyTotal';
 import FarmChoice from './FarmChoice';
 import ProfitCard from './ProfitCard';
@@ -46,7 +46,7 @@ export default function ProfitReportScreen({ route }) {
     ));
   return (
     <Screen title={t('finance.report.title')} actions={<SyncBadge />}>
-      <PeriodPicker value={period} onChange={setPeriod} />
+      <BooksPeriod value={period} onChange={setPeriod} />
       <FarmChoice total={all.length} value={farms.map(({ id }) => id)} onChange={setTickedIds} />
       <Banner tone="info" message={farms.length === 0 && t('finance.report.noFarms')} />
       {report.map(({ currency, total }) => (

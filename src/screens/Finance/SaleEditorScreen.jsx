@@ -1,25 +1,22 @@
-import { saleInputs } from '../../../domain/finance/inputs.js';
-import { toMinor } from '../../../domain/money.js';
-import { parseNumber } from '../../../domain/numbers.js';
+import { saleInputs, typedSaleAmount } from '../../../domain/finance/inputs.js';
 import Card from '../../components/Card';
 import DateField from '../../components/DateField';
 import FormScreen from '../../components/FormScreen';
 import Ledger from '../../components/Ledger';
 import NumberField from '../../components/NumberField';
 import TextField from '../../components/TextField';
-import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { useBooksEditor } from './useBooksEditor.js';
 
 export default function SaleEditorScreen({ route }) {
   const { t, format } = useWords();
   const today = useToday();
   const { farmId, id } = route.params;
   const { currency } = useFarm(farmId);
-  const { record, save, deletion } = useRecordEditor(farmId, 'sales', id);
+  const { record, save, deletion } = useBooksEditor('sales', route.params);
   const form = useForm({
     schema: saleInputs(today),
     initialValues: {
@@ -29,11 +26,11 @@ export default function SaleEditorScreen({ route }) {
       kg: String(record?.kg ?? ''),
       unitPrice: String(record?.unitPrice ?? ''),
     },
-    onSave: (all, changed) => save(all, changed).then(() => showToast(t('finance.saved'))),
+    onSave: save,
   });
 
-  const typed = (name) => parseNumber(form.values[name]) ?? 0;
-  const amount = format.money(toMinor(typed('unitPrice'), currency, typed('kg')), currency);
+  const minor = typedSaleAmount(form.values, currency);
+  const amount = minor === null ? '—' : format.money(minor, currency);
   return (
     <FormScreen
       form={form}

@@ -2,6 +2,7 @@ import { isRecurring } from '../../../domain/finance/recurring.js';
 import { RECURRENCES } from '../../../domain/records/books.js';
 import Card from '../../components/Card';
 import DateField from '../../components/DateField';
+import Field from '../../components/Field';
 import OptionCard from '../../components/OptionCard';
 import SegmentsField from '../../components/SegmentsField';
 import { useToday } from '../../hooks/useToday.js';
@@ -27,13 +28,15 @@ export default function ScheduleFields({ form, canStop }) {
         {...form.field('date')}
       />
       {(canStop || stops) && (
-        <OptionCard
-          role="checkbox"
-          title={t('finance.recurring.stop')}
-          detail={t('finance.recurring.stopHint')}
-          chosen={stops}
-          onPress={() => form.setValue('endsOn', stops ? null : today)}
-        />
+        <Field>
+          <OptionCard
+            role="checkbox"
+            title={t('finance.recurring.stop')}
+            detail={t('finance.recurring.stopHint')}
+            chosen={stops}
+            onPress={() => form.setValue('endsOn', stops ? null : today)}
+          />
+        </Field>
       )}
       {stops && <DateField label={t('finance.recurring.lastDay')} {...form.field('endsOn')} />}
     </Card>

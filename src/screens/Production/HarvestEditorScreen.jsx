@@ -17,6 +17,7 @@ import { useUndoable } from '../../hooks/useUndoable.js';
 import { useGrove, useRecord } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import HarvestFields from './HarvestFields';
+import SamePalms from './SamePalms';
 
 /**
  * Logs a harvest, starting from the palm `palmId` if there is one. With an `id` it corrects that
@@ -51,7 +52,7 @@ export default function HarvestEditorScreen({ route }) {
         );
       }
       // A new split leaves out the palms deleted before it, so their deletion must now be final.
-      if (!palmId) clearToasts();
+      if (!harvest.palmId) clearToasts();
       return writeHeld(correctHarvest(farmId, harvest, inputs), t('production.corrected'));
     },
   });
@@ -62,7 +63,8 @@ export default function HarvestEditorScreen({ route }) {
       title={t(harvest ? 'production.correct' : 'production.log')}
       deletion={harvest && deleteHarvest(farmId, harvest)}
     >
-      <HarvestFields farmId={farmId} field={form.field} onePalm={Boolean(harvest?.palmId)} />
+      {!harvest && !palmId && <SamePalms farmId={farmId} setValue={form.setValue} />}
+      <HarvestFields farmId={farmId} field={form.field} onePalm={Boolean(harvest && palmId)} />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { parseNumber } from '../../../domain/numbers.js';
 import { selectPalms } from '../../../domain/palms/selection.js';
-import { WEIGHED_PER } from '../../../domain/production/inputs.js';
+import { DOUBTFUL_KG_A_PALM, WEIGHED_PER } from '../../../domain/production/inputs.js';
 import { totalKg } from '../../../domain/production/weights.js';
 import { GRADES } from '../../../domain/records/harvests.js';
 import Banner from '../../components/Banner';
@@ -50,6 +50,14 @@ export default memo(function HarvestFields({ farmId, field, onePalm }) {
           unit={t('production.kgUnit')}
           hint={count > 1 && total > 0 && t('production.split', { total, each: total / count })}
           {...field('kg')}
+        />
+        <Banner
+          tone="warning"
+          message={
+            count > 0 &&
+            total / count > DOUBTFUL_KG_A_PALM &&
+            t('production.doubtful', { kg: DOUBTFUL_KG_A_PALM })
+          }
         />
         <PickerField
           label={t('production.grade')}

@@ -9,8 +9,8 @@ import { useWords } from '../../hooks/useWords.js';
 import { useWorkWords } from '../Work/useWorkWords.js';
 import { useHarvestWords } from './useHarvestWords.js';
 
-/** Opens its editor for those who may change it. */
-export default memo(function HarvestRow({ farmId, harvest }) {
+/** Opens its editor for those who may change it: with a `palmId`, for that palm only. */
+export default memo(function HarvestRow({ farmId, harvest, palmId = harvest.palmId }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const { kgLabel, gradeLabel } = useHarvestWords();
@@ -18,7 +18,7 @@ export default memo(function HarvestRow({ farmId, harvest }) {
   const grove = useGrove(farmId);
   const mayChange = useMayMake(deleteHarvest(farmId, harvest));
 
-  const { id, palmId, palms, sharedBy } = harvest;
+  const { id, palms, sharedBy } = harvest;
   const source = sharedBy
     ? t('production.shareOf', { count: sharedBy })
     : t('palms.numbers', {

@@ -8,6 +8,7 @@ import Section from '../../components/Section';
 import SectionAdd from '../../components/SectionAdd';
 import { useWords } from '../../hooks/useWords.js';
 import HarvestRow from './HarvestRow';
+import PalmYields from './PalmYields';
 import { useHarvests } from './useHarvests.js';
 
 const LATEST = 4;
@@ -25,9 +26,10 @@ export default function PalmHarvests({ farmId, palm }) {
       title={t('production.harvests')}
       action={!palm.removed && <SectionAdd label={t('production.log')} onPress={log} />}
     >
+      {shares.length > 1 && <PalmYields shares={shares} />}
       <RowsCard empty={t('production.noneOnPalm')}>
         {shares.slice(0, most).map((share) => (
-          <HarvestRow key={share.id} farmId={farmId} harvest={share} />
+          <HarvestRow key={share.id} farmId={farmId} harvest={share} palmId={palm.id} />
         ))}
         {shares.length > most && (
           <Button

@@ -1,4 +1,5 @@
 import { useDeferredValue, useState } from 'react';
+import { lastLogged } from '../../../domain/production/harvests.js';
 import { seasonsOf } from '../../../domain/production/seasons.js';
 import Card from '../../components/Card';
 import Page from '../../components/Page';
@@ -9,8 +10,6 @@ import NoHarvests from './NoHarvests';
 import SeasonChart from './SeasonChart';
 import SeasonShares from './SeasonShares';
 import { useHarvests } from './useHarvests.js';
-
-const laterLogged = (a, b) => (a.loggedAt < b.loggedAt ? b : a);
 
 export default function Seasons({ farmId, header }) {
   const { t } = useWords();
@@ -27,7 +26,7 @@ export default function Seasons({ farmId, header }) {
           <SeasonChart seasons={seasons} chosen={chosen} onChoose={setYear} />
           <Section title={t('production.lastLogged')}>
             <Card flush>
-              <HarvestRow farmId={farmId} harvest={harvests.reduce(laterLogged)} />
+              <HarvestRow farmId={farmId} harvest={lastLogged(harvests)} />
             </Card>
           </Section>
           <SeasonShares farmId={farmId} season={chosen} />

@@ -6,12 +6,12 @@ import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import WaterPlan from './WaterPlan';
 
-/** A supervisor's view: the owner's settings, and what follows from them. */
-export default function WaterScreen({ route }) {
+/** For whoever cannot change them: the owner's settings, and what follows from them. */
+export default function WaterScreen({ route, footer }) {
   const { t, format } = useWords();
   const farm = useFarm(route.params.farmId);
   return (
-    <Screen title={t('water.title')}>
+    <Screen title={t('water.title')} footer={footer}>
       <WaterPlan farm={farm}>
         <Card>
           <Ledger
