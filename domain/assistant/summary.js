@@ -21,12 +21,18 @@ const firstOf = (all, most, describe = (item) => item) => ({
   first: all.slice(0, most).map(describe),
 });
 
-const mostToSpare = (a, b) => bytesOf(b.slice(1)) - bytesOf(a.slice(1)) || bytesOf(b) - bytesOf(a);
+const weigh = (items) => ({ items, bytes: bytesOf(items), spare: bytesOf(items.slice(1)) });
 
 /** Shortens the largest lists until the whole fits. Their first items are the last to go. */
 function fit(figures, lists) {
-  const shown = Object.values(lists).map(({ first }) => first);
-  while (bytesOf({ ...figures, ...lists }) > MAX_BYTES.summary) shown.sort(mostToSpare)[0].pop();
+  const weighed = Object.values(lists).map(({ first }) => weigh(first));
+  let excess = bytesOf({ ...figures, ...lists }) - MAX_BYTES.summary;
+  while (excess > 0) {
+    const [{ items, bytes }] = weighed.sort((a, b) => b.spare - a.spare || b.bytes - a.bytes);
+    items.pop();
+    weighed[0] = weigh(items);
+    excess -= bytes - weighed[0].bytes;
+  }
   return { ...figures, ...lists };
 }
 
