@@ -46,6 +46,7 @@ export default {
     adaptiveIcon: { foregroundImage: file('assets/mark.png'), backgroundColor: COLOR.forest },
   },
   web: { favicon: file('assets/favicon.png'), themeColor: COLOR.forest },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       'expo-splash-screen',

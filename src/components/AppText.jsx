@@ -1,4 +1,4 @@
-import { Platform, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { fontStyle } from '../constants/fonts.js';
 import { COLOR, TYPE } from '../constants/theme.js';
 import { useWords } from '../hooks/useWords.js';
@@ -28,6 +28,20 @@ const withClearDigits = (text, { bold }) =>
     ),
   );
 
+const looks = {};
+
+/** There are only a few dozen looks, and a registered style costs far less to draw than a fresh one. */
+function lookOf(script, variant, color, centered, direction) {
+  return (looks[[script, variant, color, centered, direction]] ??= StyleSheet.create({
+    text: {
+      ...fontStyle(script, TYPE[variant]),
+      color: color ?? TYPE[variant].color ?? COLOR.forest,
+      textAlign: centered ? 'center' : START,
+      writingDirection: direction,
+    },
+  })).text;
+}
+
 /** All text in the app. `variant` is a key of TYPE; `language` is for text in another language. */
 export default function AppText({
   variant = 'body',
@@ -40,12 +54,7 @@ export default function AppText({
 }) {
   const words = useWords();
   const script = scriptOf(String(children), language ?? words.language);
-  const look = {
-    ...fontStyle(script, TYPE[variant]),
-    color: color ?? TYPE[variant].color ?? COLOR.forest,
-    textAlign: centered ? 'center' : START,
-    writingDirection: words.direction,
-  };
+  const look = lookOf(script, variant, color, centered, words.direction);
   return (
     <Text dir={words.direction} style={[look, style]} {...rest}>
       {LEADING_MARK[words.direction]}

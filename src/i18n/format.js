@@ -5,10 +5,10 @@ import { withWesternDigits } from '../../domain/text.js';
 import { LANGUAGES } from './languages.js';
 
 /** Keeps a range, a signed number or a phone number in order inside right-to-left text. */
-export const leftToRight = (text) => `\u2066${text}\u2069`;
+const leftToRight = (text) => `\u2066${text}\u2069`;
 
 /** Keeps a name that a user typed, in any script, from reordering the sentence around it. */
-export const isolate = (text) => `\u2068${text}\u2069`;
+const isolate = (text) => `\u2068${text}\u2069`;
 
 // On iOS, Hermes ignores a locale's choice of digits, so a figure may come in Arabic ones.
 const FIGURE = /\p{Nd}[\p{Nd},.٬٫]*/u;

@@ -22,17 +22,20 @@ function findFlaws() {
   return flaws;
 }
 
-/** Runs in the page: scales text as a phone's own setting does, or with no `factor` puts it back. */
+/** Runs in the page: scales text as a phone's own setting does, and gives a function that puts it back. */
 function scaleText(factor) {
-  for (const element of document.querySelectorAll('main [dir], [aria-modal] [dir]')) {
-    if (!element.style.fontSize || element.ariaHidden) continue;
-    element.dataset.usual ??= [element.style.fontSize, element.style.lineHeight];
-    const scaled = element.dataset.usual
-      .split(',')
-      .map((size) => size && `${parseFloat(size) * (factor ?? 1)}px`);
-    [element.style.fontSize, element.style.lineHeight] = scaled;
-    if (!factor) delete element.dataset.usual;
+  const texts = [...document.querySelectorAll('body [dir]:not([aria-hidden], :has(div))')];
+  const usual = texts.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, css: element.style.cssText, sizes: [fontSize, lineHeight] };
+  });
+  for (const {
+    element: { style },
+    sizes,
+  } of usual) {
+    [style.fontSize, style.lineHeight] = sizes.map((size) => `${parseFloat(size) * factor}px`);
   }
+  return () => usual.forEach(({ element, css }) => (element.style.cssText = css));
 }
 
 async function look(page, name) {
@@ -72,8 +75,8 @@ export async function inspect(page, screen) {
 
   const usual = page.viewportSize();
   await resize(page, { ...usual, width: 320 });
-  await page.evaluate(scaleText, 1.3);
+  const restore = await page.evaluateHandle(scaleText, 1.3);
   await look(page, `cramped/${name}`);
-  await page.evaluate(scaleText);
+  await restore.evaluate((putBack) => putBack());
   await resize(page, usual);
 }
