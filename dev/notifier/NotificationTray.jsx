@@ -30,7 +30,7 @@ export default function NotificationTray() {
 const styles = StyleSheet.create({
   tray: {
     position: 'absolute',
-    top: 64,
+    top: SPACE.xs,
     start: 0,
     end: 0,
     alignItems: 'center',

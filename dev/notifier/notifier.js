@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 const SCHEDULED = 'dev/scheduledAlert/';
-const SHOWN_MS = 6000;
+const SHOWN_MS = 4000;
 
 /** The alerts that have just fired. */
 export const useFiredAlerts = create(() => ({ alerts: [] }));

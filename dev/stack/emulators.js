@@ -68,13 +68,15 @@ export async function startEmulators({ ports, host = LOOPBACK, dataFolder }) {
     },
   });
 
+  let ready = false;
   await new Promise((resolve, reject) => {
     cli.catch(reject);
     createInterface({ input: cli.all }).on('line', (line) => {
       if (WORTH_SHOWING.test(line)) console.log(line);
-      if (line.includes('All emulators ready')) resolve();
+      ready ||= line.includes('All emulators ready');
+      if (ready) resolve();
       // The CLI carries on without functions, which would fail later and less clearly.
-      if (line.includes('Failed to load function definition'))
+      if (!ready && line.includes('Failed to load function definition'))
         cli.kill('SIGINT', new CommandError(line));
     });
   });

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useWords } from './useWords.js';
 
 /**
@@ -7,24 +8,24 @@ import { useWords } from './useWords.js';
  */
 export function useAction(action, { once = false } = {}) {
   const { explain } = useWords();
-  const blocked = useRef(false);
-  const [{ busy = false, done = false, error }, setState] = useState({});
+  // A store, unlike React's state, is drawn in the same frame as the records that the action saved.
+  const [progress] = useState(() => createStore(() => ({})));
+  const { busy = false, done = false, error } = useStore(progress);
+  const become = (state) => progress.setState(state, true);
 
   async function run(...inputs) {
-    if (blocked.current) return;
-    blocked.current = true;
-    setState({ busy: true });
+    const current = progress.getState();
+    if (current.busy || (once && current.done)) return;
+    become({ busy: true });
     try {
       await action(...inputs);
-      blocked.current = once;
-      setState({ done: true });
+      become({ done: true });
     } catch (failure) {
-      blocked.current = false;
-      setState({ error: failure });
+      become({ error: failure });
     }
   }
 
-  const reset = () => setState((state) => (state.error ? {} : state));
+  const reset = () => progress.getState().error && become({});
 
   return { run, reset, busy, done, error, problem: error && explain(error) };
 }

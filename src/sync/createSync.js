@@ -4,6 +4,8 @@ import { unsentItems } from '../store/outbox.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
 
+// Long enough for the screen to show a save before any time goes into sending it.
+const SEND_AFTER_MS = 200;
 const POLL_MS = 15_000;
 const FIRST_RETRY_MS = 5_000;
 const LONGEST_RETRY_MS = 600_000;
@@ -78,7 +80,11 @@ export function createSync(store, services) {
 
   function sendNewWork({ writes, heldIds }, previous) {
     const changed = writes !== previous.writes || heldIds !== previous.heldIds;
-    if (changed && !cancelRetry && hasUnsent()) requestRound();
+    if (changed)
+      clock.after(
+        SEND_AFTER_MS,
+        () => unsubscribe && !cancelRetry && hasUnsent() && requestRound(),
+      );
   }
 
   return Object.assign(status, {
