@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { WAIT_MS } from '../../domain/ai/limits.js';
+import { subscriptionOf } from '../../domain/subscription.js';
 import {
   addressOfResult,
   queuedDraftName,
@@ -47,11 +48,15 @@ export function createPhotoQueue(store, sync, services) {
     }
   }
 
+  // A system can report no connection while the server answers, as over a VPN or a cable.
+  const hasJustSynced = ({ syncedAt, problem }) => syncedAt !== null && !problem;
+  const isOnline = async () => (await network.isConnected()) || hasJustSynced(sync.getState());
+
   async function analyseWaiting() {
     const tried = new Set();
     const isDue = (item) => !tried.has(item) && (!item.problem || hasResult(item));
     const next = () => queued().find(isDue);
-    while (next() && (await network.isConnected()) && !store.getState().closed) {
+    while (next() && (await isOnline()) && !store.getState().closed) {
       const item = next();
       if (!item) return;
       tried.add(item);
@@ -73,11 +78,15 @@ export function createPhotoQueue(store, sync, services) {
     await run();
   }
 
+  const paidUntil = () => subscriptionOf(store.getState().account)?.expiresAt ?? 0;
+  let wasPaidUntil = paidUntil();
+
   // A good sync shows that the server is in reach, which a connection alone does not.
   const remove = sync.subscribe(({ syncedAt }, before) => {
     if (syncedAt === before.syncedAt) return;
-    const wasCutOff = ({ problem }) => before.problem && problem?.code === 'unreachable';
-    retry(...queued().filter(wasCutOff)).catch(() => {});
+    const cured = { unreachable: before.problem, subscriptionLapsed: paidUntil() > wasPaidUntil };
+    wasPaidUntil = paidUntil();
+    retry(...queued().filter(({ problem }) => cured[problem?.code])).catch(() => {});
   });
 
   return Object.assign(status, {

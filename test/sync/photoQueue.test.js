@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PALM_COLOURS } from '../../dev/model/lookAtPhotos.js';
-import { farmFeed } from '../../domain/feeds.js';
+import { farmFeed, PATH } from '../../domain/feeds.js';
 import { allowancePath } from '../../functions/ai/gate.js';
 import { selectQueuedPhotos } from '../../src/store/analysisSelectors.js';
 import { selectCollection } from '../../src/store/selectors.js';
@@ -9,6 +9,8 @@ import { createPhotoQueue } from '../../src/sync/createPhotoQueue.js';
 import { createSync } from '../../src/sync/createSync.js';
 import { admin } from '../support/admin.js';
 import { emulatorPhone } from '../support/emulatorPhone.js';
+import { lapse } from '../support/lapse.js';
+import { DAY } from '../support/memory/clock.js';
 import { uriOf } from '../support/photos.js';
 
 const PHOTO = uriOf(PALM_COLOURS.frond.blackScorch);
@@ -17,7 +19,7 @@ const PHOTO = uriOf(PALM_COLOURS.frond.blackScorch);
 async function phoneWithQueue() {
   const phone = await emulatorPhone();
   const farmId = await phone.addFarm();
-  const network = { isConnected: async () => phone.link !== 'down' };
+  const network = { isConnected: async () => phone.link !== 'down' && !phone.seemsOffline };
 
   phone.launch = async () => {
     await phone.restart();
@@ -60,6 +62,34 @@ test('a reply that is lost keeps the photo, and costs no second call', async () 
   assert.deepEqual(await phone.tally(), { queued: ['unreachable'], results: 0, calls: 1 });
 
   phone.link = 'up';
+  await phone.launch();
+  await phone.settle();
+  assert.deepEqual(await phone.tally(), { queued: [], results: 1, calls: 1 });
+});
+
+test('a photo runs while the server answers, even if the system reports no connection', async () => {
+  const phone = await phoneWithQueue();
+  phone.seemsOffline = true;
+  await phone.settle();
+  await phone.photograph();
+  assert.deepEqual(await phone.tally(), { queued: [], results: 1, calls: 1 });
+
+  phone.link = 'down';
+  await phone.photograph();
+  assert.deepEqual(await phone.tally(), { queued: ['waiting'], results: 1, calls: 1 });
+});
+
+test('a photo that a lapse stopped runs by itself after renewal', async () => {
+  const phone = await phoneWithQueue();
+  await phone.settle();
+  await lapse(phone);
+  await phone.photograph();
+  await phone.settle();
+  assert.deepEqual(await phone.tally(), { queued: ['subscriptionLapsed'], results: 0, calls: 0 });
+
+  await admin.db
+    .doc(PATH.user(phone.account.uid))
+    .update({ 'subscription.expiresAt': Date.now() + 365 * DAY });
   await phone.launch();
   await phone.settle();
   assert.deepEqual(await phone.tally(), { queued: [], results: 1, calls: 1 });
