@@ -1,11 +1,21 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../constants/theme.js';
+import { centreInRow } from './centreInRow';
 import Choice from './Choice';
 
-/** A sideways row of filters, `{ value, label, icon? }`, of which one is chosen. */
+/** A sideways row of filters, `{ value, label, icon? }`, of which one is chosen and kept in view. */
 export default function Chips({ label, options, value, onChange }) {
+  const row = useRef(null);
+  const chosenChip = useRef(null);
+  const place = options.findIndex((option) => option.value === value);
+  useEffect(() => {
+    if (place > 0) centreInRow(row.current, chosenChip.current);
+  }, [place]);
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -17,6 +27,7 @@ export default function Chips({ label, options, value, onChange }) {
       {options.map(({ value: own, ...option }) => (
         <Choice
           key={String(own)}
+          ref={own === value ? chosenChip : null}
           chosen={own === value}
           onPress={() => onChange(own)}
           style={styles.chip}
