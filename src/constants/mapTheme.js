@@ -44,3 +44,5 @@ export const PALM_MARKS = {
   teal: { shape: 'plus', color: '#5fe3c8' },
   grey: { shape: 'cross', color: '#e2e2e2' },
 };
+
+export const HEALTH_MARKS = { healthy: 'lime', watch: 'amber', sick: 'red', dead: 'grey' };

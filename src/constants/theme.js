@@ -14,7 +14,10 @@ export const COLOR = {
   backdrop: 'rgba(0, 0, 0, 0.5)',
   sand: '#e6d8b8',
   soil: '#cdb98e',
-  tilled: '#b39c70',
+  dampSoil: '#b8a072',
+  tilled: '#a38e63',
+  oldFrond: '#27502a',
+  youngFrond: '#54853f',
 };
 
 /** Text on a pale fill. Every pair keeps a contrast of 4.5. */

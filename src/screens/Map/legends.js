@@ -3,8 +3,8 @@ import { sum } from '../../../domain/geometry/planar.js';
 import { memoize } from '../../../domain/memoize.js';
 import { countByHealth, countByVariety, varietiesOf } from '../../../domain/palms/grove.js';
 import { varietyKey } from '../../../domain/varieties.js';
+import { HEALTH_MARKS } from '../../constants/mapTheme.js';
 
-const HEALTH_MARKS = { healthy: 'lime', watch: 'amber', sick: 'red', dead: 'grey' };
 const VARIETY_MARKS = ['lime', 'blue', 'amber', 'violet', 'red'];
 const [RARE_MARK, UNKNOWN_MARK] = ['teal', 'grey'];
 
