@@ -6,6 +6,8 @@ import { logWork } from '../changes/workChanges.js';
 import { varietiesOf } from '../palms/grove.js';
 import { fieldsFromInputs, PALM_INPUTS } from '../palms/inputs.js';
 import { writeRanges } from '../palms/numberRanges.js';
+import { countPalmSet, subtractPalmSets } from '../palms/palmSet.js';
+import { palmSetOfHits, scanPalms } from '../palms/scan.js';
 import { byNumbers, selectPalms } from '../palms/selection.js';
 import { harvestInputs } from '../production/inputs.js';
 import { totalKg } from '../production/weights.js';
@@ -99,6 +101,13 @@ export function preview(proposal, records) {
     if (error instanceof ValidationError) return { doubt: error.errors[0] };
     throw error;
   }
+}
+
+/** Whether a palm or the person on an open card has left the farm since the card was made. */
+export function isOutdated({ palms = {}, inputs: { assigneeId } }, { grove, crew }) {
+  const removed = subtractPalmSets(palms, palmSetOfHits(scanPalms(grove)));
+  const hasLeft = Boolean(assigneeId) && !crew.active.some(({ id }) => id === assigneeId);
+  return countPalmSet(removed) > 0 || hasLeft;
 }
 
 /** The `{ changes, undo }` of a confirmed card. Its `entry`, `{ id, loggedAt }`, makes a repeat harmless. */

@@ -1,5 +1,8 @@
+import { removePalms } from '../../domain/changes/palmChanges.js';
 import { countPalmsOf } from '../../domain/records/sharedRecord.js';
 import { farmRecords } from '../support/assistant.js';
+import { lapse } from '../support/lapse.js';
+import { palmsNumbered } from '../support/work.js';
 import { atAssistant, holdToTalk, refuseCalls, say } from './support/ai.js';
 import { expect, test } from './support/fixtures.js';
 import { doubleTap } from './support/palms.js';
@@ -66,6 +69,41 @@ test('updates, harvests and tasks are confirmed, cancelled or undone', async ({ 
   const { harvests, tasks } = await onServer(farm);
   expect([harvests[0].kg, tasks[0].title]).toEqual([60, 'prune palm 9']);
   expect(farm.desk.palm(farm.farmId, 1).health).toBe('healthy');
+});
+
+test('a card whose palms were removed is asked again, and a lapse stops Confirm', async ({
+  openPhone,
+}) => {
+  const { user, desk, farmId } = await atAssistant(openPhone);
+  await say(user, 'picked 100 kg from palms 11-15');
+  await expect(user.button('assistant.confirm')).toBeVisible();
+  await desk.write(removePalms(farmId, palmsNumbered(desk, farmId, '11-13')));
+  await desk.sync();
+  await restart(user);
+  await user.sees('assistant.outdated');
+  await expect(user.button('assistant.confirm')).toBeHidden();
+  await user.tap('assistant.resend');
+  await user.sees('production.split', { total: 100, each: 50 });
+
+  await lapse(desk);
+  await restart(user);
+  await user.sees('problems.renewFirst');
+  for (const key of ['confirm', 'suggestions'])
+    await expect(user.button(`assistant.${key}`)).toBeDisabled();
+});
+
+test('a restart keeps an unsent question, and does not bring back a sent one', async ({
+  openPhone,
+}) => {
+  const { user } = await atAssistant(openPhone);
+  const box = user.field('assistant.message');
+  await box.fill('pruned palm 7');
+  await restart(user);
+  await expect(box).toHaveValue('pruned palm 7');
+  await user.tap('assistant.send');
+  await user.sees('work.types.pruning');
+  await restart(user);
+  await expect(box).toHaveValue('');
 });
 
 test('a failed question is resent in one tap, and its screen opens only from the card', async ({

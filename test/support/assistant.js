@@ -27,7 +27,9 @@ export const questionRequest = (farmId, fields) => ({
 /** What the assistant's screen would hold on an owner's headless phone. */
 export function farmRecords(phone, farmId) {
   const feed = phone.state().feeds[farmFeed(farmId)];
-  const active = selectPeople(phone.state()).map(({ member }) => member);
+  const active = selectPeople(phone.state())
+    .map(({ member }) => member)
+    .filter(({ archived }) => !archived);
   const now = phone.services.clock.now();
   return {
     farm: phone.farm(farmId),

@@ -4,9 +4,11 @@ import { array, assert as holds, integer, property, record } from 'fast-check';
 import { proposeFrom } from '../../dev/model/proposeFrom.js';
 import { newId, newMember } from '../../dev/sample/records.js';
 import { bytesOf, MAX_BYTES } from '../../domain/assistant/limits.js';
-import { commandFor, preview } from '../../domain/assistant/proposals.js';
+import { commandFor, isOutdated, preview } from '../../domain/assistant/proposals.js';
 import { summarise } from '../../domain/assistant/summary.js';
+import { removePalms } from '../../domain/changes/palmChanges.js';
 import { isValidChange, mayMakeChange } from '../../domain/changes/rules.js';
+import { memberChanges } from '../../domain/changes/teamChanges.js';
 import { waterPlan } from '../../domain/irrigation.js';
 import { countPalmsOf } from '../../domain/records/sharedRecord.js';
 import {
@@ -16,6 +18,7 @@ import {
   longestRequest,
 } from '../support/assistant.js';
 import { twoPhones } from '../support/memory/twoPhones.js';
+import { palmsNumbered } from '../support/work.js';
 
 async function smallFarm() {
   const { a: phone, farmId } = await twoPhones({ palms: 20 });
@@ -78,6 +81,21 @@ test('Confirm saves exactly the palms previewed, once', async () => {
   await phone.write(command(card, id).changes);
   await phone.sync();
   assert.deepEqual(records().workEntries.map(countPalmsOf), [11]);
+});
+
+test('a card is outdated only once its own palm or person has left the farm', async () => {
+  const { phone, farmId, records, say } = await smallFarm();
+  const texts = ['picked 100 kg from palms 1-5', 'pruned palms 6-9', 'ask Yusuf to mend the fence'];
+  const cards = texts.map((text) => say(text).card);
+  const outdated = () => cards.map((card) => isOutdated(card, records()));
+
+  await describePalms(phone, farmId, { 6: { health: 'dead' } });
+  assert.deepEqual(outdated(), [false, false, false]);
+  await phone.write(removePalms(farmId, palmsNumbered(phone, farmId, '3')));
+  assert.deepEqual(outdated(), [true, false, false]);
+  const { assigneeId } = cards[2].inputs;
+  await phone.write(memberChanges.update(assigneeId, assigneeId, { archived: true }));
+  assert.deepEqual(outdated(), [true, false, true]);
 });
 
 test('every kind of proposal is open to a supervisor, and shows in the next summary', async () => {

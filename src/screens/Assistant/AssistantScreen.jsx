@@ -34,13 +34,14 @@ export default function AssistantScreen({ route }) {
     return chats.send(exchange, { records, language, history }, onKept);
   });
   const ask = (question, onKept) => sending.run({ question }, onKept);
+  const mayAsk = !sending.busy && !barrier;
   const hasBegun = chat.length > 0;
 
   return (
     <Screen
       bare
       title={t('assistant.title')}
-      actions={hasBegun && <ChatActions farmId={farmId} busy={sending.busy} onAsk={ask} />}
+      actions={hasBegun && <ChatActions farmId={farmId} mayAsk={mayAsk} onAsk={ask} />}
       footer={
         barrier ? (
           <RenewalNotice />
@@ -65,6 +66,7 @@ export default function AssistantScreen({ route }) {
             exchange={exchange}
             records={records}
             isAsking={asking[exchange.id]}
+            mayResend={mayAsk}
             onResend={() => sending.run(exchange)}
           />
         ))}

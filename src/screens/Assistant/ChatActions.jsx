@@ -6,7 +6,7 @@ import { useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import Suggestions from './Suggestions';
 
-export default function ChatActions({ farmId, busy, onAsk }) {
+export default function ChatActions({ farmId, mayAsk, onAsk }) {
   const { t } = useWords();
   const { chats } = useUser();
   const [sheet, setSheet] = useState(null);
@@ -22,7 +22,7 @@ export default function ChatActions({ farmId, busy, onAsk }) {
       <BarButton
         icon="bulb-outline"
         label={t('assistant.suggestions')}
-        disabled={busy}
+        disabled={!mayAsk}
         onPress={() => setSheet('suggestions')}
       />
       <BarButton

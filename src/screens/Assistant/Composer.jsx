@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../../domain/assistant/limits.js';
 import Banner from '../../components/Banner';
@@ -14,12 +14,13 @@ import { useDictation } from './useDictation.js';
 
 const rowsFor = (text) => Math.min(3, text.split('\n').length + Math.floor(text.length / 21));
 
-/** Text that is still there when the user comes back to the screen. */
+/** Text that is still there when the user comes back to the screen, or to the app. */
 function useUnsentText(name) {
   const { store } = useUser();
   const [text, setText] = useState(store.getState().drafts[name] ?? '');
-  const keep = useEffectEvent(() => store.saveDraft(name, text || null).catch(() => {}));
-  useEffect(() => () => void keep(), []);
+  useEffect(() => {
+    store.saveDraft(name, text || null).catch(() => {});
+  }, [store, name, text]);
   return [text, setText];
 }
 

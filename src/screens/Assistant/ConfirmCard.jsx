@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { commandFor } from '../../../domain/assistant/proposals.js';
+import { commandFor, isOutdated } from '../../../domain/assistant/proposals.js';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -10,6 +10,7 @@ import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { COLOR, SPACE } from '../../constants/theme.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useBarrier } from '../../hooks/useBarrier.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
 import { useUser } from '../../hooks/useUser.js';
@@ -30,14 +31,16 @@ const OUTCOMES = {
   cancelled: { icon: 'close-circle', tone: 'neutral' },
 };
 
-/** The only way from a reply to a save. */
-export default function ConfirmCard({ id, card, records }) {
+/** The only way from a reply to a save. Once outdated, it offers `resend` in place of Confirm. */
+export default function ConfirmCard({ id, card, records, resend }) {
   const { t } = useWords();
   const { chats } = useUser();
   const { writeReversible } = useUndoable();
   const { actionOf, palmsOf } = useChatWords(records);
   const newEntry = useNewEntry();
   const { kind, count, outcome } = card;
+  const outdated = !outcome && isOutdated(card, records);
+  const barrier = useBarrier();
 
   const settle = (as) => chats.settle(records.farm.id, id, as);
   const deciding = useAction(
@@ -68,6 +71,7 @@ export default function ConfirmCard({ id, card, records }) {
         ) : (
           <>
             <AppText variant="detail">{t('assistant.notSavedYet')}</AppText>
+            <Banner tone="warning" message={outdated && t('assistant.outdated')} />
             <Banner message={deciding.problem} />
             <Pair>
               <Button
@@ -75,11 +79,15 @@ export default function ConfirmCard({ id, card, records }) {
                 label={t('common.cancel')}
                 onPress={() => deciding.run('cancelled')}
               />
-              <Button
-                label={t('assistant.confirm')}
-                disabled={deciding.busy}
-                onPress={() => deciding.run('saved')}
-              />
+              {outdated ? (
+                resend
+              ) : (
+                <Button
+                  label={t('assistant.confirm')}
+                  disabled={deciding.busy || Boolean(barrier)}
+                  onPress={() => deciding.run('saved')}
+                />
+              )}
             </Pair>
           </>
         )}

@@ -10,10 +10,19 @@ import OpenCard from './OpenCard';
 import { useChatWords } from './useChatWords.js';
 
 /** A question and what came of it. A reply is plain text, with no links or markup. */
-export default function Exchange({ exchange, records, isAsking, onResend }) {
+export default function Exchange({ exchange, records, isAsking, mayResend, onResend }) {
   const { t, explain, format } = useWords();
   const { textOf } = useChatWords(records);
   const { id, question, reply, card, problem = { code: 'interrupted' } } = exchange;
+  const resend = (
+    <Button
+      kind="outline"
+      icon="refresh"
+      label={t('assistant.resend')}
+      disabled={!mayResend}
+      onPress={onResend}
+    />
+  );
   return (
     <View aria-live="polite" style={styles.exchange}>
       <View style={[styles.bubble, styles.question]}>
@@ -29,7 +38,7 @@ export default function Exchange({ exchange, records, isAsking, onResend }) {
           </AppText>
         </View>
       )}
-      {card && <ConfirmCard id={id} card={card} records={records} />}
+      {card && <ConfirmCard id={id} card={card} records={records} resend={resend} />}
       {reply?.screen && <OpenCard farmId={records.farm.id} screen={reply.screen} />}
       {!reply && isAsking && (
         <Row style={[styles.bubble, styles.answer]}>
@@ -40,7 +49,7 @@ export default function Exchange({ exchange, records, isAsking, onResend }) {
       {!reply && !isAsking && (
         <>
           <Banner message={explain(problem)} />
-          <Button kind="outline" icon="refresh" label={t('assistant.resend')} onPress={onResend} />
+          {resend}
         </>
       )}
     </View>
