@@ -36,7 +36,8 @@ export async function admitChange(workspace, change, context) {
   if (!endsAccess(change) && !coversEntry(subscription, context.madeAt, workspace.now))
     throw new Refusal('subscriptionLapsed');
 
-  const ruling = CONSEQUENCES[change.entity]?.redirect?.(change, record);
-  if (ruling) await store(workspace, await readHead(workspace, ruling.feedId), ruling, context);
+  const redirected = CONSEQUENCES[change.entity]?.redirect?.(change, record);
+  if (redirected)
+    await store(workspace, await readHead(workspace, redirected.feedId), redirected, context);
   else await store(workspace, head, change, context);
 }

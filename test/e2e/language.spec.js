@@ -25,7 +25,11 @@ test('check 7: Arabic mirrors the layout, and the numbers stay readable', async 
 
     await user.back();
     await user.shows('North Grove').tap();
-    expect(await isOnTheRight(user.shows('1,200'))).toBe(mirrored);
+    const palmCount = page.getByRole('button', {
+      name: `1,200 ${user.t('home.palms')}`,
+      exact: true,
+    });
+    expect(await isOnTheRight(palmCount)).toBe(mirrored);
     await user.back();
   }
 

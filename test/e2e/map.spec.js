@@ -1,5 +1,4 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-
 import { MAP_COLOR } from '../../src/constants/mapTheme.js';
 import { createFarm, nameFarm, uploadedFarm } from './support/farms.js';
 import { expect, signIn, words } from './support/fixtures.js';
@@ -143,18 +142,18 @@ test('a draft survives Back, a reload and a killed app', async ({ page, map, far
   await map.generate(8);
   await map.drag(placeOf(5), [-1.5, 17]);
   await map.button('common.back').tap();
-  await map.button('home.trace').tap();
+  await map.button('home.carryOn').tap();
   await expect(map.button('map.savePalms', { count: 60 })).toBeVisible();
 
   await page.reload();
   await page.getByRole('button', { name: farm.name }).tap();
-  await map.button('home.trace').tap();
+  await map.button('home.carryOn').tap();
   await expect(map.button('map.savePalms', { count: 60 })).toBeVisible();
 
   await page.close();
   const user = userOf(await openApp(page.context()));
   await user.shows(farm.name).tap();
-  await user.tap('home.trace');
+  await user.tap('home.carryOn');
   await user.tap('map.savePalms', { count: 60 });
   await user.untilSynced();
   expectAt((await uploadedFarm(farm.name)).palms[4], [-1.5, 17]);

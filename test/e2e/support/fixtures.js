@@ -4,8 +4,8 @@ import { openApp } from './phone.js';
 
 export { expect };
 export { admin } from '../../support/admin.js';
-export { signedInClient } from '../../support/client.js';
-export { latestCode, messagesTo, newAddress, newPhoneNumber } from '../../support/inbox.js';
+
+export { latestCode, newAddress, newPhoneNumber } from '../../support/inbox.js';
 export { words } from '../../support/words.js';
 export { setAirplaneMode, signIn } from './phone.js';
 
