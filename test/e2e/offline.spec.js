@@ -1,7 +1,11 @@
+import { memberChanges } from '../../domain/changes/teamChanges.js';
 import { PATH } from '../../domain/feeds.js';
+import { farmRecords } from '../support/assistant.js';
+import { crewOnFarm } from '../support/crew.js';
 import { appUrl } from '../support/stack.js';
 import { createFarm } from './support/farms.js';
 import { admin, expect, setAirplaneMode, signIn, test } from './support/fixtures.js';
+import { openPalm } from './support/palms.js';
 import { atFarmHome, deskWithFarm, signedInUser, userOf } from './support/user.js';
 
 async function rename(user, name) {
@@ -103,6 +107,30 @@ test('a refused change says why, and can be retried or discarded', async ({ open
   await user.sees('sync.allSent');
   await user.tap('common.close');
   await expect(user.shows('Retried')).toBeVisible();
+});
+
+test('a supervisor taken off a farm while offline is told, and their work is refused', async ({
+  openPhone,
+}) => {
+  const { owner, supervisor, farmId } = await crewOnFarm();
+  const user = await atFarmHome(openPhone, supervisor);
+  await openPalm(user, 2);
+  await setAirplaneMode(user.page, true);
+  await user.tap('work.log');
+  await user.picker('work.type').selectOption('pruning');
+  await user.tap('common.save');
+  await expect(user.button('work.log')).toBeVisible();
+
+  const { memberId } = supervisor;
+  await owner.write(memberChanges.update(memberId, memberId, { farmIds: [] }));
+  await owner.sync();
+  await setAirplaneMode(user.page, false);
+  await expect(user.text('farms.gone')).toBeVisible({ timeout: 30_000 });
+  await expect(user.heading('farms.title')).toBeVisible();
+  await user.badge('sync.refusedCount', { count: 1 }).tap();
+  await user.sees('problems.noAccess');
+  await owner.sync();
+  expect(farmRecords(owner, farmId).workEntries).toEqual([]);
 });
 
 test('a second tab waits until the first is closed', async ({ openPhone }) => {
