@@ -37,20 +37,23 @@ export function createPhotoQueue(store, sync, services) {
     await sync.syncNow();
   }
 
+  /** A system can report no connection while the server answers, so a sync has the last word. */
+  async function isOnline() {
+    if (await network.isConnected()) return true;
+    if (!sync.getState().problem) await sync.syncNow();
+    return !sync.getState().problem;
+  }
+
   async function analyse(item) {
     try {
       if (!hasResult(item)) await send(item);
       if (hasResult(item)) await discard(item.id);
     } catch ({ code = 'unexpected', details }) {
-      const wentOffline = code === 'unreachable' && !(await network.isConnected());
+      const wentOffline = code === 'unreachable' && !(await isOnline());
       if (!wentOffline && queued().includes(item))
         await save({ ...item, problem: { code, details } });
     }
   }
-
-  // A system can report no connection while the server answers, as over a VPN or a cable.
-  const hasJustSynced = ({ syncedAt, problem }) => syncedAt !== null && !problem;
-  const isOnline = async () => (await network.isConnected()) || hasJustSynced(sync.getState());
 
   async function analyseWaiting() {
     const tried = new Set();

@@ -2,11 +2,13 @@ import jpeg from 'jpeg-js';
 import exif from 'piexifjs';
 import { FRUIT_COLOURS, PALM_COLOURS } from '../../dev/model/lookAtPhotos.js';
 import { STAND_IN_NAME } from '../../dev/model/standInModel.js';
+import { deleteFarm } from '../../domain/changes/farmChanges.js';
 import { allowancePath } from '../../functions/ai/gate.js';
+import { lapse } from '../support/lapse.js';
 import { photoOf } from '../support/photos.js';
 import { openTool, refuseCalls } from './support/ai.js';
 import { admin, expect, setAirplaneMode, test } from './support/fixtures.js';
-import { openPalm } from './support/palms.js';
+import { doubleTap, openPalm } from './support/palms.js';
 import { givePhoto } from './support/photos.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
 
@@ -34,7 +36,7 @@ test('check 10: a refused diagnosis shows Retry, and its photo outlives a restar
   await user.text('analysis.states.failed').tap();
   await expect(user.button('photo.enlarge')).toBeVisible();
   await allow();
-  await user.tap('common.retry');
+  await doubleTap(user.button('common.retry'));
   for (const key of ['name', 'treatment']) await user.sees(`ailments.redPalmWeevil.${key}`);
   for (const key of ['report', 'disclaimer']) await user.sees(`diagnosis.${key}`);
   await expect(user.page.getByText(STAND_IN_NAME)).toBeVisible();
@@ -71,6 +73,32 @@ test('a date waits offline and runs once, and its correction teaches the next', 
   await user.sees('analysis.confidence');
   await user.tap('common.delete');
   await expect(user.page.getByText('Shishi')).toHaveCount(1);
+});
+
+test('a date from a deleted farm is retried on another, and a lapse stops Correct', async ({
+  openPhone,
+}) => {
+  const { desk, farmId } = await deskWithFarm();
+  const user = await atFarmHome(openPhone, desk);
+  const allow = await refuseCalls(user.page, 'identifyDate');
+  await openTool(user, 'identify.title');
+  await givePhoto(user, 'photo.gallery', DATE);
+  await user.sees('problems.unreachable');
+
+  await desk.addFarm(5, { name: 'South Grove' });
+  await desk.write(deleteFarm(farmId));
+  await desk.sync();
+  await user.page.reload();
+  await user.shows('South Grove').tap();
+  await openTool(user, 'identify.title');
+  await user.text('analysis.states.failed').tap();
+  await allow();
+  await user.tap('common.retry');
+  await expect(user.button('identify.correct')).toBeEnabled();
+
+  await lapse(desk);
+  await expect(user.button('identify.correct')).toBeDisabled({ timeout: 30_000 });
+  await user.sees('problems.renewFirst');
 });
 
 test('a photo is sent upright, and without its location', async ({ openPhone }) => {

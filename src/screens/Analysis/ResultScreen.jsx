@@ -7,8 +7,10 @@ import EmptyState from '../../components/EmptyState';
 import Photo from '../../components/Photo';
 import Screen from '../../components/Screen';
 import { useAction } from '../../hooks/useAction.js';
+import { useBarrier } from '../../hooks/useBarrier.js';
 import { useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import RenewalNotice from '../Subscription/RenewalNotice';
 import DeleteAnalysis from './DeleteAnalysis';
 import { useAnalyses } from './useAnalyses.js';
 import { useQueueStatus } from './useQueueStatus.js';
@@ -25,7 +27,9 @@ export default function ResultScreen({ entity, Findings, ...screen }) {
   const queued = analysis?.queued;
   const status = useQueueStatus(queued);
   const isAnalysing = status?.state === 'analysing';
-  const retrying = useAction(() => photoQueue.retry(queued));
+  const barrier = useBarrier();
+  // A date's photo is listed on every farm, and the one that it was taken on may be gone.
+  const retrying = useAction(() => photoQueue.retry({ ...queued, farmId }));
   // With no MediaStore the photo leaves the disk once analysed, but it can stay on this screen.
   const [atHand] = useState(queued?.uri);
 
@@ -36,13 +40,20 @@ export default function ResultScreen({ entity, Findings, ...screen }) {
       </Screen>
     );
   }
-  const footer = queued?.problem ? (
-    <Button icon="refresh" label={t('common.retry')} onPress={retrying.run} />
-  ) : (
-    <Button icon="camera" label={t('analysis.another')} onPress={navigation.goBack} />
-  );
+  // Retry stays while it runs, so that a double tap cannot press what takes its place.
+  const nextStep =
+    queued && (queued.problem || retrying.busy) ? (
+      <Button
+        icon="refresh"
+        label={t('common.retry')}
+        busy={retrying.busy}
+        onPress={retrying.run}
+      />
+    ) : (
+      <Button icon="camera" label={t('analysis.another')} onPress={navigation.goBack} />
+    );
   return (
-    <Screen footer={footer} {...screen}>
+    <Screen footer={barrier ? <RenewalNotice /> : nextStep} {...screen}>
       {(atHand || analysis.photoPath) && (
         <Photo path={analysis.photoPath} atHand={atHand} label={t('photo.title')} height={180} />
       )}

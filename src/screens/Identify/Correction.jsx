@@ -6,6 +6,7 @@ import PickerField from '../../components/PickerField';
 import Sheet from '../../components/Sheet';
 import { showToast } from '../../components/toast.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useBarrier } from '../../hooks/useBarrier.js';
 import { useServerCall } from '../../hooks/useServerCall.js';
 import { useWords } from '../../hooks/useWords.js';
 import { usePalmWords } from '../Palms/usePalmWords.js';
@@ -54,6 +55,7 @@ function CorrectionSheet({ farmId, result, onClose }) {
 
 export default function Correction(subject) {
   const { t } = useWords();
+  const barrier = useBarrier();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -61,6 +63,7 @@ export default function Correction(subject) {
         kind="outline"
         icon="create-outline"
         label={t('identify.correct')}
+        disabled={Boolean(barrier)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <CorrectionSheet onClose={() => setIsOpen(false)} {...subject} />}
