@@ -1,20 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../constants/theme.js';
 import AppText from './AppText';
-import Field, { inputBox } from './Field';
+import Field from './Field';
 import TextBox from './TextBox';
 
 export default function TextField({ label, hint, error, unit, style, ...input }) {
+  const end = unit ? (
+    <AppText variant="detail" style={styles.unit}>
+      {unit}
+    </AppText>
+  ) : null;
   return (
     <Field label={label} hint={hint} error={error} style={style}>
-      <View style={inputBox(error)}>
-        <TextBox label={label} aria-invalid={Boolean(error)} {...input} />
-        {unit ? (
-          <AppText variant="detail" style={styles.unit}>
-            {unit}
-          </AppText>
-        ) : null}
-      </View>
+      <TextBox label={label} invalid={error} end={end} {...input} />
     </Field>
   );
 }

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_QUESTION_LENGTH } from '../../../domain/assistant/limits.js';
 import Banner from '../../components/Banner';
-import { inputBox } from '../../components/Field';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import TextBox from '../../components/TextBox';
@@ -45,17 +44,17 @@ export default function Composer({ farmId, busy, problem, onSend }) {
       <Banner tone="warning" icon="mic-off" message={dictation.problem} />
       <Banner tone="brand" icon="mic" message={dictation.isListening && t('assistant.listening')} />
       <Row gap={SPACE.sm} align="flex-end">
-        <View style={[inputBox(isTooLong), styles.box]}>
-          <TextBox
-            multiline
-            rows={rowsFor(text)}
-            style={styles.input}
-            label={t('assistant.message')}
-            placeholder={t('assistant.message')}
-            value={text}
-            onChange={type}
-          />
-        </View>
+        <TextBox
+          multiline
+          rows={rowsFor(text)}
+          invalid={isTooLong}
+          boxStyle={styles.box}
+          style={styles.input}
+          label={t('assistant.message')}
+          placeholder={t('assistant.message')}
+          value={text}
+          onChange={type}
+        />
         {dictation.isAvailable && (
           <IconButton
             icon="mic"
