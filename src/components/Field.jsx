@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLOR, RADIUS, SPACE } from '../constants/theme.js';
 import { useLock } from '../hooks/useBarrier.js';
+import { useFaultRef } from '../hooks/useFaultyFields.js';
 import { useSpokenNotice } from '../hooks/useSpokenNotice.js';
 import AppText from './AppText';
 
@@ -11,7 +12,7 @@ export const inputBox = (error) => [styles.box, error && styles.badBox];
 export default function Field({ label, hint, error, style, children }) {
   useSpokenNotice(error);
   return (
-    <View style={[styles.field, useLock() && styles.locked, style]}>
+    <View ref={useFaultRef(error)} style={[styles.field, useLock() && styles.locked, style]}>
       {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {error ? (

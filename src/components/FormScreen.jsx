@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useAction } from '../hooks/useAction.js';
 import { useLock } from '../hooks/useBarrier.js';
+import { FaultyFields, useFaultyFields } from '../hooks/useFaultyFields.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 import { useWords } from '../hooks/useWords.js';
-import Banner from './Banner';
 import Button from './Button';
+import FooterBanner from './FooterBanner';
+import Page from './Page';
 import Screen from './Screen';
 import UnsavedGuard from './UnsavedGuard';
 
@@ -20,6 +22,7 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
   const { writeHeld } = useUndoable();
   const lock = useLock();
   const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { once: true });
+  const { pageRef, faulty } = useFaultyFields(form.problem);
   const finished = form.saved || deleting.done;
 
   const leave = useEffectEvent(() => (onSaved ?? navigation.goBack)());
@@ -29,21 +32,23 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
 
   const footer = (
     <>
-      <Banner message={deleting.problem ?? form.problem} />
+      <FooterBanner message={deleting.problem ?? form.problem} />
       <Button label={saveLabel ?? t('common.save')} busy={form.busy} onPress={form.submit} />
     </>
   );
   return (
-    <Screen footer={lock ?? footer} {...screen}>
-      {children}
-      {deletion && !lock && (
-        <Button
-          kind="plainDanger"
-          icon="trash-outline"
-          label={t('common.delete')}
-          onPress={deleting.run}
-        />
-      )}
+    <Screen bare footer={lock ?? footer} {...screen}>
+      <Page ref={pageRef}>
+        <FaultyFields value={faulty}>{children}</FaultyFields>
+        {deletion && !lock && (
+          <Button
+            kind="plainDanger"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={deleting.run}
+          />
+        )}
+      </Page>
       <UnsavedGuard when={form.dirty && !finished} />
     </Screen>
   );

@@ -10,17 +10,11 @@ const ABOVE_PINNED_BUTTON = 88;
 const CONFIG = { stack: ({ isVisible }) => isVisible && <Toasts /> };
 
 export default function ToastHost() {
-  const offset = useSafeAreaInsets().bottom + ABOVE_PINNED_BUTTON;
+  const lift = useToasts((state) => state.lift);
+  const bottomOffset = useSafeAreaInsets().bottom + ABOVE_PINNED_BUTTON + lift;
   const shown = useToasts(({ toasts, sheets }) => toasts.length > 0 && sheets === 0);
-  useEffect(() => (shown ? Toast.show({}) : Toast.hide()), [shown]);
+  useEffect(() => (shown ? Toast.show({ bottomOffset }) : Toast.hide()), [shown, bottomOffset]);
   return (
-    <Toast
-      config={CONFIG}
-      type="stack"
-      position="bottom"
-      bottomOffset={offset}
-      autoHide={false}
-      swipeable={false}
-    />
+    <Toast config={CONFIG} type="stack" position="bottom" autoHide={false} swipeable={false} />
   );
 }

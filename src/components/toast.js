@@ -4,8 +4,8 @@ const NOTICE_MS = 4000;
 const UNDO_MS = 10_000;
 const MOST_OFFERS = 3;
 
-/** The toasts on show, oldest first, and how many sheets are open over the screen. */
-export const useToasts = create(() => ({ toasts: [], sheets: 0 }));
+/** The toasts on show, oldest first, how far they are lifted, and how many sheets are open. */
+export const useToasts = create(() => ({ toasts: [], lift: 0, sheets: 0 }));
 
 const showing = () => useToasts.getState().toasts;
 
@@ -51,6 +51,8 @@ export function offerUndo({ message, onUndo, onEnd }) {
 }
 
 export const clearToasts = () => showing().forEach(end);
+
+export const liftToasts = (lift) => useToasts.setState({ lift });
 
 /** While a sheet is open it shows the toasts itself, since it covers the screen. Gives its undoing. */
 export function takeOverToasts() {

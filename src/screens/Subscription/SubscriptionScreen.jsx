@@ -4,6 +4,7 @@ import { PAID_TIERS } from '../../../domain/subscription.js';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import FooterBanner from '../../components/FooterBanner';
 import Screen from '../../components/Screen';
 import { showToast } from '../../components/toast.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -50,7 +51,7 @@ export default function SubscriptionScreen() {
     : t('subscription.buy', { tier: t(`subscription.tiers.${chosen}`) });
   const footer = billing && (
     <>
-      <Banner message={buying.problem ?? pricing.problem} />
+      <FooterBanner message={buying.problem ?? pricing.problem} />
       {prices ? (
         <Button label={label} disabled={isCurrent} busy={buying.busy} onPress={buying.run} />
       ) : (

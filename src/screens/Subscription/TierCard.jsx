@@ -23,7 +23,7 @@ export default function TierCard({ tier, price, ...option }) {
         </AppText>
       )}
       {benefits.map((benefit) => (
-        <Row key={benefit} gap={SPACE.sm}>
+        <Row key={benefit} gap={SPACE.sm} align="baseline">
           <Icon name="checkmark" size={16} />
           <AppText variant="detail" style={styles.benefit}>
             {benefit}

@@ -1,6 +1,6 @@
 import { chatLink } from '../../../domain/chatLink.js';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import FooterBanner from '../../components/FooterBanner';
 import Pair from '../../components/Pair';
 import { showToast } from '../../components/toast.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -24,7 +24,7 @@ export default function SendButtons({ phone, message, disabled, onDone }) {
   const doing = (send) => ({ disabled, onPress: () => sending.run(send) });
   return (
     <>
-      <Banner message={sending.problem && `${sending.problem} ${t('tools.anotherWay')}`} />
+      <FooterBanner message={sending.problem && `${sending.problem} ${t('tools.anotherWay')}`} />
       {phone && <Button icon="logo-whatsapp" label={t('tools.chat')} {...doing(chat)} />}
       <Pair>
         <Button
