@@ -1,6 +1,6 @@
 import { setOnPalms } from '../../../domain/changes/palmChanges.js';
 import { logOn, palmsNumbered } from '../../support/work.js';
-import { setAirplaneMode } from '../support/fixtures.js';
+import { expect, setAirplaneMode } from '../support/fixtures.js';
 import { inspect } from '../support/inspect.js';
 import { openPalm } from '../support/palms.js';
 import { tour } from '../support/tour.js';
@@ -28,6 +28,7 @@ tour('palms and work', async ({ openPhone, language }) => {
   await user.field('selector.numbers').fill('1-20, 80-90');
   await user.radio('bulk.subjects.health').tap();
   await user.tap('bulk.applyTo', { count: 25 });
+  await expect(page.getByRole('alert').first()).toBeInViewport();
   await inspect(page, 'bulk-update');
   await user.back();
   await user.tap('common.discard');

@@ -1,7 +1,10 @@
+import { newMember } from '../../../dev/sample/records.js';
+import { newId } from '../../support/headlessPhone.js';
+import { newAddress } from '../support/fixtures.js';
 import { inspect } from '../support/inspect.js';
 import { freshSample } from '../support/sample.js';
 import { tour } from '../support/tour.js';
-import { atFarmHome, signedInUser } from '../support/user.js';
+import { atFarmHome, deskWithFarm, signedInUser } from '../support/user.js';
 
 tour('the team, pay and papers', async ({ openPhone, language }) => {
   const user = await atFarmHome(openPhone, (await freshSample()).owner, { language });
@@ -11,6 +14,8 @@ tour('the team, pay and papers', async ({ openPhone, language }) => {
     await inspect(page, name);
     await user.back();
   };
+  await user.untilSynced();
+  await inspect(page, 'farm-home-sample');
   await user.text('team.title').tap();
   for (const name of ['pay', 'documents', 'people']) {
     await user.radio(`team.pages.${name}`).tap();
@@ -49,4 +54,20 @@ tour('tasks and alerts', async ({ openPhone, language }) => {
   await inspect(worker.page, 'my-tasks');
   await worker.page.getByRole('button', { name: worker.t('alerts.title') }).tap();
   await inspect(worker.page, 'alerts');
+});
+
+tour('an invitation', async ({ openPhone, language }) => {
+  const { desk, farmId } = await deskWithFarm();
+  const [memberId, address] = [newId(), newAddress()];
+  await desk.write(newMember(memberId, { name: 'Climber', farmIds: [farmId], address }));
+  await desk.sync();
+  await desk.services.backend.call('inviteMember', { memberId, language });
+
+  const user = await signedInUser(openPhone, { address, language });
+  await user.sees('invite.explained');
+  await inspect(user.page, 'invitation');
+  await user.tap('invite.accept');
+  await user.button('invite.accept').waitFor({ state: 'detached' });
+  await user.untilSynced();
+  await inspect(user.page, 'my-tasks-empty');
 });
