@@ -8,7 +8,7 @@ const START = Platform.select({ web: 'start', default: 'left' });
 // Android ignores `writingDirection`, and orders a line by its first letter unless a mark leads it.
 const LEADING_MARK = Platform.select({ android: { ltr: '\u200e', rtl: '\u200f' }, default: {} });
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
-const DIGITS = /( ?\d(?:[\d,.:]*\d)? ?| · )/;
+const LATIN = /( ?[\da-z](?:[\da-z,.:@ \u00a0-]*[\da-z])? ?| · )/i;
 
 /** The font follows the text, so figures stay compact in Urdu and Arabic names read well in English. */
 export function scriptOf(text, language) {
@@ -16,9 +16,9 @@ export function scriptOf(text, language) {
   return language === 'en' ? 'ar' : language;
 }
 
-// Nastaliq's own digits are too small to read in the sun.
-const withClearDigits = (text, { bold }) =>
-  text.split(DIGITS).map((part, index) =>
+// Nastaliq's own digits and Latin letters are too small to read in the sun.
+const withClearLatin = (text, { bold }) =>
+  text.split(LATIN).map((part, index) =>
     index % 2 === 0 ? (
       part
     ) : (
@@ -59,7 +59,7 @@ export default function AppText({
     <Text dir={words.direction} style={[look, style]} {...rest}>
       {LEADING_MARK[words.direction]}
       {script === 'ur' && typeof children === 'string'
-        ? withClearDigits(children, TYPE[variant])
+        ? withClearLatin(children, TYPE[variant])
         : children}
     </Text>
   );

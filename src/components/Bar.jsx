@@ -3,19 +3,23 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR, SPACE } from '../constants/theme.js';
 import { useWords } from '../hooks/useWords.js';
-import AppText from './AppText';
+import AppText, { scriptOf } from './AppText';
 import BarButton from './BarButton';
 import Row from './Row';
 
 const HEIGHT = 60;
-const LONG_TITLE = 18;
+const LONG_TITLE = { alone: 18, besideActions: 13 };
 
 export default function Bar({ title, actions }) {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
   const { top } = useSafeAreaInsets();
+  // Nastaliq climbs, and at full size would leave the top of the bar.
+  const isCompact =
+    scriptOf(title, language) === 'ur' ||
+    title.length > LONG_TITLE[actions ? 'besideActions' : 'alone'];
   return (
     <Row gap={0} style={[styles.bar, { paddingTop: top, minHeight: HEIGHT + top }]}>
       {!isFirst && (
@@ -23,7 +27,7 @@ export default function Bar({ title, actions }) {
       )}
       <AppText
         role="heading"
-        variant={title.length > LONG_TITLE ? 'strong' : 'title'}
+        variant={isCompact ? 'strong' : 'title'}
         color={COLOR.lime}
         style={[styles.title, isFirst && styles.firstTitle]}
       >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { COLOR, SPACE } from '../constants/theme.js';
+import { wrappable } from '../i18n/format.js';
 import AppText from './AppText';
 import Row from './Row';
 import Touchable from './Touchable';
@@ -22,7 +23,7 @@ export default function Figures({ figures, style }) {
             style={[styles.figure, index > 0 && styles.parted]}
           >
             <AppText variant={variant} centered>
-              {value}
+              {wrappable(value)}
             </AppText>
             <AppText variant="caption" centered>
               {label}

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped.js';
+import { wrappable } from '../i18n/format.js';
 import AppText from './AppText';
 
 /** The one figure that a card is about, under its label. */
@@ -6,8 +8,8 @@ export default function Headline({ label, value, color }) {
   return (
     <View accessible style={styles.headline}>
       <AppText variant="detail">{label}</AppText>
-      <AppText variant="figure" color={color}>
-        {value}
+      <AppText variant={useIsCramped() ? 'title' : 'figure'} color={color}>
+        {wrappable(value)}
       </AppText>
     </View>
   );

@@ -1,14 +1,14 @@
-import { Children } from 'react';
+import { Children, cloneElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Row from './Row';
 
-/** Buttons or fields side by side, in equal widths. */
+/** Buttons or fields side by side, in equal sizes. */
 export default function Pair({ children }) {
   return (
-    <Row align="flex-start">
+    <Row align="stretch">
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={styles.half}>
-          {child}
+          {cloneElement(child, { style: [child.props.style, styles.filling] })}
         </View>
       ))}
     </Row>
@@ -17,4 +17,5 @@ export default function Pair({ children }) {
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
+  filling: { flexGrow: 1 },
 });

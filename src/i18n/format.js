@@ -10,6 +10,9 @@ const leftToRight = (text) => `\u2066${text}\u2069`;
 /** Keeps a name that a user typed, in any script, from reordering the sentence around it. */
 const isolate = (text) => `\u2068${text}\u2069`;
 
+/** Lets a large amount wrap after its currency, and not in the middle of its digits. */
+export const wrappable = (text) => String(text).replaceAll('\u00a0', ' ');
+
 // On iOS, Hermes ignores a locale's choice of digits, so a figure may come in Arabic ones.
 const FIGURE = /\p{Nd}[\p{Nd},.٬٫]*/u;
 

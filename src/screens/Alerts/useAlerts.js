@@ -18,7 +18,7 @@ export function useAlerts() {
     ({ kind, name, task, document }) => ({
       title: t(`alerts.kinds.${kind}`),
       body: task
-        ? format.facts(format.brief(task.title), name)
+        ? [format.brief(task.title), name].filter(Boolean).map(format.isolate).join('\n')
         : format.facts(
             documentTitle(document.title, language),
             name,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import ListRow from '../../components/ListRow';
 import Pill from '../../components/Pill';
+import Row from '../../components/Row';
 import RowsCard from '../../components/RowsCard';
 import Screen from '../../components/Screen';
 import { useWords } from '../../hooks/useWords.js';
@@ -24,9 +25,15 @@ export default function CalendarYearScreen() {
             icon={workIcon(period.jobs[0].work)}
             title={period.name[language]}
             details={[datesOf(period)]}
-            end={index === 0 ? <Pill tone="onBar" label={t('common.now')} /> : undefined}
+            tone={index === 0 ? 'onBar' : undefined}
             onPress={() => setOpened(period)}
-          />
+          >
+            {index === 0 && (
+              <Row>
+                <Pill tone="onBar" label={t('common.now')} />
+              </Row>
+            )}
+          </ListRow>
         ))}
       </RowsCard>
       {opened && (

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { COLOR, SPACE } from '../../constants/theme.js';
+import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useWords } from '../../hooks/useWords.js';
 import YearWheel from './YearWheel';
@@ -20,7 +21,7 @@ export default function CurrentPeriod({ periods }) {
           <AppText variant="label" color={COLOR.card}>
             {t('common.now')}
           </AppText>
-          <AppText role="heading" variant="title" color={COLOR.lime}>
+          <AppText role="heading" variant={useIsCramped() ? 'strong' : 'title'} color={COLOR.lime}>
             {current.name[language]}
           </AppText>
           <AppText color={COLOR.card}>{format.yearlyPeriod(current)}</AppText>

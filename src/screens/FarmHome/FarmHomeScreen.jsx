@@ -44,5 +44,5 @@ export default function FarmHomeScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -1,5 +1,5 @@
 import { memo, useId } from 'react';
-import Svg, { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
 import { HEALTH_MARKS, PALM_MARKS } from '../../constants/mapTheme.js';
 import { COLOR } from '../../constants/theme.js';
 import { crownPath, heartPath, planPaths } from './planPaths.js';
@@ -32,6 +32,7 @@ function Rows({ outline, angle, step }) {
           patternUnits="userSpaceOnUse"
           patternTransform={`rotate(${angle})`}
         >
+          <Circle cx={radius} cy={radius} r={radius * 0.7} fill={COLOR.frond} />
           <Crowns
             fronds={centre + crownPath(radius)}
             hearts={centre + heartPath(radius)}
@@ -57,7 +58,13 @@ export default memo(function FarmPlan({ boundary, grove, width, height }) {
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${groundId})`} />
-      <Path d={outline} fill="none" stroke={COLOR.sand} strokeWidth={12} strokeLinejoin="round" />
+      <Path
+        d={outline}
+        fill="none"
+        stroke={COLOR.sand}
+        strokeWidth={height / 16}
+        strokeLinejoin="round"
+      />
       <Path d={outline} fill={COLOR.tilled} fillRule="evenodd" />
       {rowAngle !== undefined && (
         <Rows outline={outline} angle={rowAngle} step={Math.round(height / PATTERN_ROWS)} />

@@ -22,7 +22,7 @@ const at = (x, y) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 export function crownPath(radius, turn = 0) {
   return FROND_ANGLES.map((angle) => {
     const [x, y] = [radius * Math.cos(angle + turn), radius * Math.sin(angle + turn)];
-    const [bowX, bowY] = [x - y * 0.26, y + x * 0.26];
+    const [bowX, bowY] = [x - y * 0.36, y + x * 0.36];
     return `m${at(-x, -y)}q${at(bowX, bowY)} ${at(2 * x, 2 * y)}q${at(-bowX, -bowY)} ${at(-2 * x, -2 * y)}m${at(x, y)}`;
   }).join('');
 }
@@ -49,7 +49,7 @@ export function planPaths(boundary, grove, width, height) {
   const outline = boundary.coordinates.map((ring) => `M${ringPath(ring).join('L')}Z`).join('');
 
   const count = countPalms(grove);
-  const radius = Math.min(LARGEST_CROWN, 0.5 * scale * Math.sqrt(areaM2(boundary) / count));
+  const radius = Math.min(LARGEST_CROWN, 0.54 * scale * Math.sqrt(areaM2(boundary) / count));
   if (radius < SMALLEST_CROWN || count > MOST_CROWNS) {
     const fullest = [...grove.values()].reduce((a, b) => (b.size > a.size ? b : a));
     const [first, second = first] = columnOf(fullest, 'position').slice(-2).map(place);

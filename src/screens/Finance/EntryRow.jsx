@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isRecurring } from '../../../domain/finance/recurring.js';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import RecordRow from '../../components/RecordRow';
+import RowAmount from '../../components/RowAmount';
 import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { PAY_ICONS } from '../Pay/kinds.js';
@@ -58,7 +58,7 @@ export default function EntryRow({ entry, signed, namesFarm }) {
         recordId={entry.record.id}
         tone={isIncome ? 'good' : 'warning'}
         details={[format.facts(...facts, namesFarm && farm?.name), format.brief(entry.record.note)]}
-        end={<AppText variant="label">{format.money(minor, entry.currency)}</AppText>}
+        end={<RowAmount>{format.money(minor, entry.currency)}</RowAmount>}
         onPress={() => navigation.navigate(...route)}
       />
     </Card>

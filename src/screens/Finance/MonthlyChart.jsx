@@ -10,7 +10,7 @@ import Ledger from '../../components/Ledger';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Sheet from '../../components/Sheet';
-import { COLOR, SPACE } from '../../constants/theme.js';
+import { COLOR, SPACE, TONE } from '../../constants/theme.js';
 import { useWords } from '../../hooks/useWords.js';
 
 const SERIES = [
@@ -38,6 +38,7 @@ export default function MonthlyChart({ entries, scope, currency }) {
   const lineOf = ({ name, period, profit }) => ({
     label: unit === 'month' ? format.month(name) : name,
     value: format.money(profit.net, currency),
+    color: profit.net < 0 ? TONE.bad.ink : undefined,
     onPress() {
       setListing(false);
       navigation.navigate('Entries', { scope: { ...scope, period }, currency, figure: 'net' });

@@ -2,11 +2,11 @@ import { isRecurring, nextDueDay, priceOn } from '../../../domain/finance/recurr
 import { toMinor } from '../../../domain/money.js';
 import { ALL_TIME } from '../../../domain/periods.js';
 import AddButton from '../../components/AddButton';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import RecordRow from '../../components/RecordRow';
+import RowAmount from '../../components/RowAmount';
 import Screen from '../../components/Screen';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm, useRecords } from '../../hooks/useUser.js';
@@ -44,7 +44,7 @@ export default function RecurringCostsScreen({ navigation, route }) {
               day: format.shortDay(day),
             }),
           ]}
-          end={<AppText variant="label">{price}</AppText>}
+          end={<RowAmount>{price}</RowAmount>}
           onPress={() => edit({ id })}
         />
       </Card>

@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { COLOR, RADIUS } from '../../constants/theme.js';
+import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
 import { useWords } from '../../hooks/useWords.js';
 
 function Step({ hit, label, icon }) {
@@ -28,7 +28,7 @@ export default function PalmStepper({ grove, palmId, children }) {
   const { t } = useWords();
   const { previous, next } = neighboursOf(grove, palmId);
   return (
-    <Row align="stretch">
+    <Row gap={SPACE.sm} align="stretch">
       <Step hit={previous} label={t('palms.previous')} icon="arrow-back" />
       {children}
       <Step hit={next} label={t('palms.next')} icon="arrow-forward" />
@@ -38,7 +38,7 @@ export default function PalmStepper({ grove, palmId, children }) {
 
 const styles = StyleSheet.create({
   step: {
-    minWidth: 60,
+    minWidth: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -58,13 +58,13 @@ export default function PayEditorScreen({ route }) {
   return (
     <FormScreen form={form} deletion={deletion} title={t(id ? 'pay.edit' : 'pay.add')}>
       <PersonBanner memberId={memberId} />
-      <SegmentsField
-        label={t('pay.kind')}
-        hint={t(`pay.hints.${form.values.kind}`)}
-        options={kinds}
-        {...form.field('kind')}
-      />
       <Card>
+        <SegmentsField
+          label={t('pay.kind')}
+          hint={t(`pay.hints.${form.values.kind}`)}
+          options={kinds}
+          {...form.field('kind')}
+        />
         <NumberField label={t('common.amount')} unit={currency} {...form.field('amount')} />
         <MonthStepper label={t('common.month')} {...form.field('month')} />
         <TextField label={t('common.note')} {...form.field('note')} />

@@ -3,9 +3,9 @@ import { toMinor } from '../../../domain/money.js';
 import { monthOf } from '../../../domain/periods.js';
 import { PAY_KINDS } from '../../../domain/records/members.js';
 import { statementsOf } from '../../../domain/team/payroll.js';
-import AppText from '../../components/AppText';
 import MonthStepper from '../../components/MonthStepper';
 import RecordRow from '../../components/RecordRow';
+import RowAmount from '../../components/RowAmount';
 import RowsCard from '../../components/RowsCard';
 import Section from '../../components/Section';
 import SectionAdd from '../../components/SectionAdd';
@@ -40,9 +40,7 @@ export default function PersonPay({ person: { payItems }, firstMonth, onEdit }) 
             icon={PAY_ICONS[kind]}
             title={t(`pay.lines.${kind}`)}
             details={[note]}
-            end={
-              <AppText variant="label">{format.money(toMinor(amount, currency), currency)}</AppText>
-            }
+            end={<RowAmount>{format.money(toMinor(amount, currency), currency)}</RowAmount>}
             onPress={opener(id)}
           />
         ))}

@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import RecordRow from '../../components/RecordRow';
+import Row from '../../components/Row';
 import { useWords } from '../../hooks/useWords.js';
 import PresencePill from './PresencePill';
 import { ROLE_ICONS } from './roles.js';
@@ -22,9 +23,13 @@ export default function PeopleList({ people, farmId, header }) {
         tone={member.archived ? 'neutral' : 'brand'}
         title={member.name}
         details={[`${t(`account.roles.${member.role}`)} · ${farmNames(member)}`]}
-        end={<PresencePill archived={member.archived} leave={leave} />}
+
         onPress={() => navigation.navigate('Person', { memberId: member.id })}
-      />
+      >
+        <Row>
+          <PresencePill archived={member.archived} leave={leave} />
+        </Row>
+      </RecordRow>
     </Card>
   );
   return (

@@ -22,7 +22,7 @@ function SeasonRow({ season, isCurrent }) {
         <AppText
           key={age}
           role="cell"
-          variant={isCurrent ? 'section' : 'body'}
+          variant={isCurrent ? 'strong' : 'body'}
           centered
           style={styles.figure}
         >
@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 44, paddingStart: SPACE.lg, paddingEnd: SPACE.sm, paddingVertical: SPACE.xs },
   parted: { borderTopWidth: 1, borderColor: COLOR.hairline },
   current: { backgroundColor: COLOR.limeTint },
-  season: { flex: 2.7 },
+  season: { flex: 1.7 },
   figure: { flex: 1 },
 });
