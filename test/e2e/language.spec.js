@@ -10,6 +10,7 @@ test('check 7: Arabic mirrors the layout, and the numbers stay readable', async 
 
   for (const [language, name, mirrored] of [
     ['ar', 'العربية', true],
+    ['ur', 'اردو', true],
     ['en', 'English', false],
     ['ur', 'اردو', true],
   ]) {
