@@ -60,7 +60,7 @@ test('a palm is found in any digits, edited, renumbered and stepped from', async
 
   await expect(user.heading('palms.numbered', { number: 13 })).toBeVisible();
   await user.sees('palms.years', { count: 4 });
-  await expect(user.shows('<b>Leaning</b> east')).toBeVisible();
+  await expect(user.page.getByText('<b>Leaning</b> east')).toBeVisible();
   await user.tap('palms.previous');
   await expect(user.heading('palms.numbered', { number: 12 })).toBeVisible();
   await user.sees('palms.unknown');

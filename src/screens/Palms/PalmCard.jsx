@@ -13,7 +13,7 @@ import HealthPill from './HealthPill';
 import { usePalmWords } from './usePalmWords.js';
 
 export default function PalmCard({ farmId, palm }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { varietyLabel, ageLabel } = usePalmWords();
   const navigation = useNavigation();
   const open = (route) => navigation.navigate(route, { farmId, palmId: palm.id });
@@ -29,7 +29,11 @@ export default function PalmCard({ farmId, palm }) {
           <HealthPill health={palm.health} />
         </Row>
       </Row>
-      <Banner tone="brand" icon="document-text" message={palm.notes} />
+      <Banner
+        tone="brand"
+        icon="document-text"
+        message={palm.notes && format.isolate(palm.notes)}
+      />
       {palm.removed ? (
         <Banner tone="warning" message={t('palms.removed')} />
       ) : (

@@ -21,7 +21,7 @@ export default function WorkRow({ farmId, entry, onOpen }) {
       title={workLabel(entry.type)}
       details={[
         format.facts(format.shortDay(entry.date), palms, authorOf(entry)),
-        format.brief(entry.note),
+        entry.note && format.isolate(format.brief(entry.note)),
       ]}
       onPress={() => onOpen(entry.id)}
     />

@@ -61,7 +61,7 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
       onClose={onClose}
     >
       <Banner tone="brand" icon="palm" message={t('palms.numbers', { count, numbers })} />
-      {entry.note ? <AppText>{entry.note}</AppText> : null}
+      {entry.note ? <AppText>{format.isolate(entry.note)}</AppText> : null}
       {mayChange && palm && count > 1 && (
         <DeletionScope count={count} value={scope} onChange={setScope} />
       )}
