@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { addRecords } from '../../../dev/sample/addRecords.js';
 import { batchWriter } from '../../../dev/sample/batchWriter.js';
 import { AILMENTS } from '../../../domain/ai/ailments.js';
@@ -37,6 +38,8 @@ export async function sampleFarms() {
 
     /** A headless phone of the owner's, holding all that has reached the server. */
     async secondPhone() {
+      // A save is sent a moment after it is shown.
+      await act(() => clock.advance(1000));
       const phone = await server.openPhone(sample.owner.account);
       await phone.pull();
       return phone;
