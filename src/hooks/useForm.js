@@ -22,15 +22,19 @@ export function useForm({ schema, initialValues, onSave }) {
   const { explain } = useWords();
   const [opened] = useState(initialValues);
   const saving = useAction(onSave, { once: true });
+
+  function save(values) {
+    const clean = schema.cast(values, { stripUnknown: true });
+    const wasChanged = ([name]) => values[name] !== opened[name];
+    return saving.run(clean, Object.fromEntries(Object.entries(clean).filter(wasChanged)));
+  }
+
+  const validate = (values) => errorsIn(values, schema);
   const formik = useFormik({
     initialValues: opened,
     validateOnChange: false,
-    validate: (values) => errorsIn(values, schema),
-    onSubmit(values) {
-      const clean = schema.cast(values, { stripUnknown: true });
-      const wasChanged = ([name]) => values[name] !== opened[name];
-      return saving.run(clean, Object.fromEntries(Object.entries(clean).filter(wasChanged)));
-    },
+    validate,
+    onSubmit: save,
   });
 
   // Worked out afresh, since a schema can depend on more than the values.
@@ -49,7 +53,8 @@ export function useForm({ schema, initialValues, onSave }) {
     setValue: setFieldValue,
     /** Props for the control that edits one value. The function stays the same through a save. */
     field,
-    submit: formik.submitForm,
+    // Formik redraws the form four times on its way to a save, so it is asked only to show errors.
+    submit: () => (validate(values) === NO_ERRORS ? save(values) : formik.submitForm()),
     dirty: formik.dirty,
     busy: saving.busy,
     saved: saving.done,

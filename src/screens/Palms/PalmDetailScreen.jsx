@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { findPalm } from '../../../domain/palms/grove.js';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import { useGrove } from '../../hooks/useUser.js';
@@ -29,8 +30,10 @@ export default function PalmDetailScreen({ navigation, route }) {
     <Screen title={palmTitle(palm)} actions={<SyncBadge />} footer={footer}>
       <PalmCard farmId={farmId} palm={palm} />
       <PalmWork farmId={farmId} palm={palm} />
-      <PalmHarvests farmId={farmId} palm={palm} />
-      <PalmDiagnoses farmId={farmId} palm={palm} />
+      <BelowTheFold>
+        <PalmHarvests farmId={farmId} palm={palm} />
+        <PalmDiagnoses farmId={farmId} palm={palm} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { useWords } from '../../hooks/useWords.js';
 import { useWorkSheet } from './useWorkSheet.js';
 import WorkRow from './WorkRow';
 
-const LATEST = 5;
+const LATEST = 4;
 
 export default function PalmWork({ farmId, palm }) {
   const { t } = useWords();
