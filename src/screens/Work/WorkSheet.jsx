@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { workChanges } from '../../../domain/changes/workChanges.js';
 import { numbersOf } from '../../../domain/palms/numberRanges.js';
 import { palmSetOf } from '../../../domain/palms/palmSet.js';
@@ -52,7 +52,10 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
       <Button kind="plain" icon="create-outline" label={t('work.correct')} onPress={correct} />
     </>
   );
-  const numbers = format.ranges(numbersOf(grove, palmsOf(entry)), 40);
+  const numbers = format.ranges(
+    useMemo(() => numbersOf(grove, palmsOf(entry)), [grove, entry]),
+    40,
+  );
   return (
     <Sheet
       title={workLabel(entry.type)}
