@@ -1,6 +1,8 @@
 import { between } from '../../../domain/geometry/planar.js';
 
 const STEPS = 8;
+// A finger that lifts while moving starts a fling, and Chromium swallows the tap that ends one.
+const REST_MS = 150;
 
 /** Moves fingers together, each along a `[from, to]` of screen points, once `holdUntil` is over. */
 export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
@@ -15,6 +17,7 @@ export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
   await send('touchStart', partWay(0));
   await holdUntil?.();
   for (let step = 1; step <= STEPS; step++) await send('touchMove', partWay(step / STEPS));
+  await page.waitForTimeout(REST_MS);
   await beforeLift?.();
   await send('touchEnd', []);
   await session.detach();
