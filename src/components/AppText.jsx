@@ -1,7 +1,8 @@
-import { Platform, StyleSheet, Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { fontStyle } from '../constants/fonts.js';
 import { COLOR, TYPE } from '../constants/theme.js';
 import { useWords } from '../hooks/useWords.js';
+import { styleBy } from './styleBy.js';
 
 // React Native mirrors 'left' in a right-to-left layout; a browser mirrors 'start'.
 const START = Platform.select({ web: 'start', default: 'left' });
@@ -28,19 +29,12 @@ const withClearLatin = (text, { bold }) =>
     ),
   );
 
-const looks = {};
-
-/** There are only a few dozen looks, and a registered style costs far less to draw than a fresh one. */
-function lookOf(script, variant, color, centered, direction) {
-  return (looks[[script, variant, color, centered, direction]] ??= StyleSheet.create({
-    text: {
-      ...fontStyle(script, TYPE[variant]),
-      color: color ?? TYPE[variant].color ?? COLOR.forest,
-      textAlign: centered ? 'center' : START,
-      writingDirection: direction,
-    },
-  })).text;
-}
+const lookOf = styleBy((script, variant, color, centered, direction) => ({
+  ...fontStyle(script, TYPE[variant]),
+  color: color ?? TYPE[variant].color ?? COLOR.forest,
+  textAlign: centered ? 'center' : START,
+  writingDirection: direction,
+}));
 
 /** All text in the app. `variant` is a key of TYPE; `language` is for text in another language. */
 export default function AppText({

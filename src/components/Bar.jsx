@@ -1,7 +1,8 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR, SPACE } from '../constants/theme.js';
+import { useSteadyNavigation } from '../hooks/useSteadyNavigation.js';
 import { useWords } from '../hooks/useWords.js';
 import AppText, { scriptOf } from './AppText';
 import BarButton from './BarButton';
@@ -12,7 +13,7 @@ const LONG_TITLE = { alone: 18, besideActions: 13 };
 
 export default function Bar({ title, actions }) {
   const { t, language } = useWords();
-  const navigation = useNavigation();
+  const navigation = useSteadyNavigation();
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
   const { top } = useSafeAreaInsets();

@@ -23,7 +23,7 @@ export default function ConfirmSheet({
       await onConfirm();
       onClose();
     },
-    { once: true },
+    { final: true },
   );
   const footer = (
     <>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useRef } from 'react';
 import { useAction } from '../hooks/useAction.js';
 import { useLock } from '../hooks/useBarrier.js';
 import { FaultyFields, useFaultyFields } from '../hooks/useFaultyFields.js';
@@ -21,19 +21,24 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
   const navigation = useNavigation();
   const { writeHeld } = useUndoable();
   const lock = useLock();
-  const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { once: true });
+  const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { final: true });
   const { pageRef, faulty } = useFaultyFields(form.problem);
-  const finished = form.saved || deleting.done;
+  const guard = useRef(null);
 
-  const leave = useEffectEvent(() => (onSaved ?? navigation.goBack)());
-  useEffect(() => {
-    if (finished) leave();
-  }, [finished]);
+  async function finishWith(action) {
+    if (!(await action()) || !navigation.isFocused()) return;
+    guard.current.standDown();
+    (onSaved ?? navigation.goBack)();
+  }
 
   const footer = (
     <>
       <FooterBanner message={deleting.problem ?? form.problem} />
-      <Button label={saveLabel ?? t('common.save')} busy={form.busy} onPress={form.submit} />
+      <Button
+        label={saveLabel ?? t('common.save')}
+        busy={form.busy}
+        onPress={() => finishWith(form.submit)}
+      />
     </>
   );
   return (
@@ -45,11 +50,11 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
             kind="plainDanger"
             icon="trash-outline"
             label={t('common.delete')}
-            onPress={deleting.run}
+            onPress={() => finishWith(deleting.run)}
           />
         )}
       </Page>
-      <UnsavedGuard when={form.dirty && !finished} />
+      <UnsavedGuard ref={guard} when={form.dirty} />
     </Screen>
   );
 }

@@ -3,11 +3,12 @@ import { RADIUS, SPACE, TONE } from '../constants/theme.js';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
+import { styleBy } from './styleBy.js';
 
 export default function Pill({ label, icon, tone = 'brand' }) {
-  const { ink, fill } = TONE[tone];
+  const { ink } = TONE[tone];
   return (
-    <Row gap={SPACE.xs} style={[styles.pill, { backgroundColor: fill }]}>
+    <Row gap={SPACE.xs} style={pillOf(tone)}>
       {icon && <Icon name={icon} size={14} color={ink} />}
       <AppText variant="tag" color={ink} style={styles.label}>
         {label}
@@ -18,5 +19,12 @@ export default function Pill({ label, icon, tone = 'brand' }) {
 
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
-  pill: { maxWidth: '100%', minHeight: 28, paddingHorizontal: 10, borderRadius: RADIUS.round },
 });
+
+const pillOf = styleBy((tone) => ({
+  maxWidth: '100%',
+  minHeight: 28,
+  paddingHorizontal: 10,
+  borderRadius: RADIUS.round,
+  backgroundColor: TONE[tone].fill,
+}));

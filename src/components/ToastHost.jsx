@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useToasts } from './toast.js';
@@ -12,7 +12,10 @@ const CONFIG = { stack: ({ isVisible }) => isVisible && <Toasts /> };
 export default function ToastHost() {
   const lift = useToasts((state) => state.lift);
   const bottomOffset = useSafeAreaInsets().bottom + ABOVE_PINNED_BUTTON + lift;
-  const shown = useToasts(({ toasts, sheets }) => toasts.length > 0 && sheets === 0);
+  // What a toast reports is drawn first.
+  const shown = useDeferredValue(
+    useToasts(({ toasts, sheets }) => toasts.length > 0 && sheets === 0),
+  );
   useEffect(() => (shown ? Toast.show({ bottomOffset }) : Toast.hide()), [shown, bottomOffset]);
   return (
     <Toast config={CONFIG} type="stack" position="bottom" autoHide={false} swipeable={false} />

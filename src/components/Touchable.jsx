@@ -1,6 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../constants/theme.js';
 
+// As on a phone, a tap in a browser leaves the keyboard and its field as they are.
+const keepFocus = (event) => event.preventDefault();
+
 /** Anything that can be tapped: big enough for a thumb, and fading while pressed. */
 export default function Touchable({ role = 'button', label, disabled, style, ...rest }) {
   return (
@@ -8,6 +11,7 @@ export default function Touchable({ role = 'button', label, disabled, style, ...
       role={role}
       aria-label={label}
       disabled={disabled}
+      onMouseDown={keepFocus}
       style={({ pressed }) => [
         styles.target,
         style,

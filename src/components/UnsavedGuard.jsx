@@ -1,18 +1,22 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { useWords } from '../hooks/useWords.js';
 import ConfirmSheet from './ConfirmSheet';
 
 const GOING_BACK = ['GO_BACK', 'POP'];
 
-/** Asks before Back throws typing away, `when` there is any. */
-export default function UnsavedGuard({ when, title }) {
+/** Asks before Back throws typing away, `when` there is any, until its `ref` is told to stand down. */
+export default function UnsavedGuard({ ref, when, title }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
+  const isOnDuty = useRef(true);
+  useImperativeHandle(ref, () => ({ standDown: () => (isOnDuty.current = false) }));
 
   usePreventRemove(when, ({ data: { action } }) =>
-    GOING_BACK.includes(action.type) ? setLeaving(action) : navigation.dispatch(action),
+    isOnDuty.current && GOING_BACK.includes(action.type)
+      ? setLeaving(action)
+      : navigation.dispatch(action),
   );
 
   return (

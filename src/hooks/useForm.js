@@ -1,16 +1,16 @@
 import { useFormik, yupToFormErrors } from 'formik';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAction } from './useAction.js';
 import { useWords } from './useWords.js';
 
 const NO_ERRORS = {};
 
-function errorsIn(values, schema) {
+/** Gives the `clean` values, or else the `errors`. */
+function check(values, schema) {
   try {
-    schema.validateSync(values, { abortEarly: false });
-    return NO_ERRORS;
+    return { clean: schema.validateSync(values, { abortEarly: false, stripUnknown: true }) };
   } catch (error) {
-    return yupToFormErrors(error);
+    return { errors: yupToFormErrors(error) };
   }
 }
 
@@ -21,25 +21,22 @@ function errorsIn(values, schema) {
 export function useForm({ schema, initialValues, onSave }) {
   const { explain } = useWords();
   const [opened] = useState(initialValues);
-  const saving = useAction(onSave, { once: true });
+  const saving = useAction(onSave, { final: true });
 
-  function save(values) {
-    const clean = schema.cast(values, { stripUnknown: true });
+  const { values, setFieldValue, dirty, submitCount, submitForm } = useFormik({
+    initialValues: opened,
+    validateOnChange: false,
+    validate: (typed) => check(typed, schema).errors,
+  });
+  // Formik's own errors would go stale, since a schema can depend on more than the values.
+  const checked = useMemo(() => check(values, schema), [values, schema]);
+  const errors = (submitCount > 0 && checked.errors) || NO_ERRORS;
+
+  function save(clean) {
     const wasChanged = ([name]) => values[name] !== opened[name];
     return saving.run(clean, Object.fromEntries(Object.entries(clean).filter(wasChanged)));
   }
 
-  const validate = (values) => errorsIn(values, schema);
-  const formik = useFormik({
-    initialValues: opened,
-    validateOnChange: false,
-    validate,
-    onSubmit: save,
-  });
-
-  // Worked out afresh, since a schema can depend on more than the values.
-  const errors = formik.submitCount > 0 ? errorsIn(formik.values, schema) : NO_ERRORS;
-  const { values, setFieldValue } = formik;
   const field = useCallback(
     (name) => ({
       value: values[name],
@@ -54,10 +51,10 @@ export function useForm({ schema, initialValues, onSave }) {
     /** Props for the control that edits one value. The function stays the same through a save. */
     field,
     // Formik redraws the form four times on its way to a save, so it is asked only to show errors.
-    submit: () => (validate(values) === NO_ERRORS ? save(values) : formik.submitForm()),
-    dirty: formik.dirty,
+    submit: () => (checked.clean ? save(checked.clean) : submitForm()),
+    dirty,
     busy: saving.busy,
-    saved: saving.done,
+
     problem: Object.keys(errors).length > 0 ? explain({ code: 'checkFields' }) : saving.problem,
   };
 }

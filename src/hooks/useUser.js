@@ -13,11 +13,15 @@ import { recordFor } from '../store/view.js';
 
 export const UserContext = createContext(null);
 
+export const RecordsContext = createContext(null);
+
 /** The signed-in user's `{ store, sync }`, for actions. Read through the hooks below. */
 export const useUser = () => useContext(UserContext);
 
-export const useSelector = (select, ...inputs) =>
-  useStore(useUser().store, (state) => select(state, ...inputs));
+export function useSelector(select, ...inputs) {
+  const { store } = useUser();
+  return useStore(useContext(RecordsContext) ?? store, (state) => select(state, ...inputs));
+}
 
 export const useAccount = () => useSelector((state) => state.account);
 

@@ -21,7 +21,8 @@ export function createWords(language, translation, options) {
     ...options,
   });
 
-  const t = i18n.getFixedT(language);
+  const plainTexts = {};
+  const t = (key, values) => (values ? i18n.t(key, values) : (plainTexts[key] ??= i18n.t(key)));
   const { direction } = LANGUAGES[language];
   return {
     t,

@@ -7,6 +7,7 @@ import { useWords } from '../hooks/useWords.js';
 import FaultScreen from '../screens/Start/FaultScreen';
 import { selectFarm, wasDeletedHere } from '../store/selectors.js';
 import { selectPerson } from '../store/teamSelectors.js';
+import ScreenRecords from './ScreenRecords';
 
 /** Lets a screen take its farm or person for granted, and keeps a crash in it from ending the app. */
 export default function ScreenGuard({ route, navigation, children }) {
@@ -38,8 +39,10 @@ export default function ScreenGuard({ route, navigation, children }) {
     />
   );
   return (
-    <ErrorBoundary fallbackRender={renderFault}>
-      {!farmIsGone && !personIsGone && children}
+    <ErrorBoundary fallbackRender={renderFault} resetKeys={[route.params]}>
+      {!farmIsGone && !personIsGone && (
+        <ScreenRecords isFocused={isFocused}>{children}</ScreenRecords>
+      )}
     </ErrorBoundary>
   );
 }

@@ -21,7 +21,7 @@ export default function DeleteAnalysis({ queued, deletion }) {
     await (queued ? photoQueue.discard(queued.id) : writeHeld(deletion, t('common.deleted')));
     navigation.goBack();
   }
-  const removing = useAction(remove, { once: true });
+  const removing = useAction(remove, { final: true });
 
   if (!queued && !mayDelete) return null;
   return (

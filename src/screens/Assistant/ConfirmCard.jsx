@@ -51,7 +51,7 @@ export default function ConfirmCard({ id, card, records, resend }) {
       }
       await settle(as);
     },
-    { once: true },
+    { final: true },
   );
 
   return (

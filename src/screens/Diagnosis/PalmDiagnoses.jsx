@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import RowsCard from '../../components/RowsCard';
 import Section from '../../components/Section';
+import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useAnalyses } from '../Analysis/useAnalyses.js';
 import DiagnosisRow from './DiagnosisRow';
@@ -10,7 +10,7 @@ const LATEST = 2;
 
 export default function PalmDiagnoses({ farmId, palm }) {
   const { t } = useWords();
-  const navigation = useNavigation();
+  const navigation = useSteadyNavigation();
   const { analyses } = useAnalyses('diagnoses', farmId);
   const own = analyses.filter(({ palmId }) => palmId === palm.id);
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { idOfHit } from '../../../domain/palms/scan.js';
+import Offstage from '../../components/Offstage';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import { SPACE } from '../../constants/theme.js';
@@ -10,6 +11,8 @@ import PalmHits from '../Palms/PalmHits';
 import { usePalmSearch } from '../Palms/usePalmSearch.js';
 import SyncBadge from '../Sync/SyncBadge';
 import Overview from './Overview';
+
+const ROWS_ABOVE_KEYBOARD = 4;
 
 export default function FarmHomeScreen({ navigation, route }) {
   const { t } = useWords();
@@ -34,15 +37,24 @@ export default function FarmHomeScreen({ navigation, route }) {
           />
         </View>
       )}
-      {hits ? (
-        <PalmHits farmId={farmId} hits={hits} emptyMessage={t('home.searchHint')} />
-      ) : (
-        <Overview farm={farm} />
-      )}
+      <View style={styles.body}>
+        <Offstage hidden={Boolean(hits)}>
+          <Overview farm={farm} />
+        </Offstage>
+        {hits && (
+          <PalmHits
+            farmId={farmId}
+            hits={hits}
+            initialNumToRender={ROWS_ABOVE_KEYBOARD}
+            emptyMessage={t('home.searchHint')}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   search: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
@@ -8,6 +7,7 @@ import Disc from '../../components/Disc';
 import Pair from '../../components/Pair';
 import Row from '../../components/Row';
 import { SPACE } from '../../constants/theme.js';
+import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 import HealthPill from './HealthPill';
 import { usePalmWords } from './usePalmWords.js';
@@ -15,7 +15,7 @@ import { usePalmWords } from './usePalmWords.js';
 export default function PalmCard({ farmId, palm }) {
   const { t, format } = useWords();
   const { varietyLabel, ageLabel } = usePalmWords();
-  const navigation = useNavigation();
+  const navigation = useSteadyNavigation();
   const open = (route) => navigation.navigate(route, { farmId, palmId: palm.id });
   return (
     <Card>

@@ -4,6 +4,7 @@ import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import { useGrove } from '../../hooks/useUser.js';
+import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 import PalmHarvests from '../Production/PalmHarvests';
 import PalmDiagnoses from '../Diagnosis/PalmDiagnoses';
@@ -13,9 +14,10 @@ import PalmCard from './PalmCard';
 import PalmStepper from './PalmStepper';
 import { usePalmWords } from './usePalmWords.js';
 
-export default function PalmDetailScreen({ navigation, route }) {
+export default function PalmDetailScreen({ route }) {
   const { t } = useWords();
   const { palmTitle } = usePalmWords();
+  const navigation = useSteadyNavigation();
   const { farmId, palmId } = route.params;
   const grove = useGrove(farmId);
   const palm = findPalm(grove, palmId);

@@ -5,9 +5,11 @@ import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import { useWords } from '../../hooks/useWords.js';
 import PalmRow from './PalmRow';
+import { usePreloadedPalm } from './usePreloadedPalm.js';
 
-export default function PalmHits({ farmId, hits, header, emptyMessage }) {
+export default function PalmHits({ farmId, hits, header, emptyMessage, ...list }) {
   const { t } = useWords();
+  usePreloadedPalm(farmId, hits[0] && idOfHit(hits[0]));
   return (
     <List
       items={hits}
@@ -26,6 +28,7 @@ export default function PalmHits({ farmId, hits, header, emptyMessage }) {
         </Card>
       )}
       empty={<EmptyState icon="search" title={t('palms.noneFound')} message={emptyMessage} />}
+      {...list}
     />
   );
 }

@@ -10,13 +10,15 @@ export default function PalmRow({ farmId, hit }) {
   const { palmTitle, varietyLabel, ageLabel } = usePalmWords();
   const navigation = useNavigation();
   const palm = palmOfHit(hit);
+  const params = { farmId, palmId: palm.id };
   return (
     <ListRow
       icon="palm"
       title={palmTitle(palm)}
       details={[format.facts(varietyLabel(palm.variety), ageLabel(palm))]}
       end={<HealthPill health={palm.health} />}
-      onPress={() => navigation.navigate('PalmDetail', { farmId, palmId: palm.id })}
+      onTouchStart={() => navigation.preload('PalmDetail', params)}
+      onPress={() => navigation.navigate('PalmDetail', params)}
     />
   );
 }

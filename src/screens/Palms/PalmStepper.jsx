@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { idOfHit, neighboursOf } from '../../../domain/palms/scan.js';
 import AppText from '../../components/AppText';
@@ -6,10 +5,11 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
+import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 
 function Step({ hit, label, icon }) {
-  const navigation = useNavigation();
+  const navigation = useSteadyNavigation();
   return (
     <Touchable
       label={label}

@@ -10,7 +10,7 @@ import { useWorkWords } from '../Work/useWorkWords.js';
 import { useHarvestWords } from './useHarvestWords.js';
 
 /** Opens its editor for those who may change it: with a `palmId`, for that palm only. */
-export default memo(function HarvestRow({ farmId, harvest, palmId = harvest.palmId }) {
+export default memo(function HarvestRow({ farmId, harvest, palmId }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const { kgLabel, gradeLabel } = useHarvestWords();
@@ -25,7 +25,8 @@ export default memo(function HarvestRow({ farmId, harvest, palmId = harvest.palm
         count: countPalmSet(palms),
         numbers: format.ranges(numbersOf(grove, palms), 3),
       });
-  const open = () => navigation.navigate('HarvestEditor', { farmId, id, palmId });
+  const open = () =>
+    navigation.navigate('HarvestEditor', { farmId, id, palmId: palmId ?? harvest.palmId });
   return (
     <RecordRow
       recordId={id}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { harvestsOfPalm } from '../../../domain/production/harvests.js';
 import { newestFirst } from '../../../domain/records/sharedRecord.js';
@@ -6,6 +5,7 @@ import Button from '../../components/Button';
 import RowsCard from '../../components/RowsCard';
 import Section from '../../components/Section';
 import SectionAdd from '../../components/SectionAdd';
+import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 import HarvestRow from './HarvestRow';
 import PalmYields from './PalmYields';
@@ -15,7 +15,7 @@ const LATEST = 4;
 
 export default function PalmHarvests({ farmId, palm }) {
   const { t } = useWords();
-  const navigation = useNavigation();
+  const navigation = useSteadyNavigation();
   const all = useHarvests(farmId);
   const shares = useMemo(() => newestFirst(harvestsOfPalm(all, palm.id)), [all, palm.id]);
   const [most, setMost] = useState(LATEST);

@@ -7,15 +7,16 @@ import { lastLogged } from '../../../domain/production/harvests.js';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { useToday } from '../../hooks/useToday.js';
-import { useGrove } from '../../hooks/useUser.js';
+import { useGrove, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { useHarvests } from './useHarvests.js';
+import { selectHarvests } from './useHarvests.js';
 
 /** One picking is weighed grade by grade, so this fills in the palms and day of what was just logged. */
 export default memo(function SamePalms({ farmId, setValue }) {
   const { t, format } = useWords();
-  const [harvests, grove, today] = [useHarvests(farmId), useGrove(farmId), useToday()];
-  const [last] = useState(() => lastLogged(harvests));
+  const { store } = useUser();
+  const [grove, today] = [useGrove(farmId), useToday()];
+  const [last] = useState(() => lastLogged(selectHarvests(store.getState(), farmId)));
   if (!last || dayOf(last.loggedAt) !== today) return null;
 
   function fillIn() {

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { newestFirst, recordsOnPalm } from '../../../domain/records/sharedRecord.js';
 import Button from '../../components/Button';
 import RowsCard from '../../components/RowsCard';
 import Section from '../../components/Section';
 import { useRecords } from '../../hooks/useUser.js';
+import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useWorkSheet } from './useWorkSheet.js';
 import WorkRow from './WorkRow';
@@ -13,7 +13,7 @@ const LATEST = 4;
 
 export default function PalmWork({ farmId, palm }) {
   const { t } = useWords();
-  const navigation = useNavigation();
+  const navigation = useSteadyNavigation();
   const all = useRecords(farmId, 'workEntries');
   const entries = useMemo(() => newestFirst(recordsOnPalm(all, palm.id)), [all, palm.id]);
   const { open, sheet } = useWorkSheet(farmId, palm);

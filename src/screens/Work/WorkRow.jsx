@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { numbersOf } from '../../../domain/palms/numberRanges.js';
 import { countPalmsOf, palmsOf } from '../../../domain/records/sharedRecord.js';
 import RecordRow from '../../components/RecordRow';
@@ -5,7 +6,7 @@ import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useWorkWords } from './useWorkWords.js';
 
-export default function WorkRow({ farmId, entry, onOpen }) {
+export default memo(function WorkRow({ farmId, entry, onOpen }) {
   const { t, format } = useWords();
   const { workIcon, workLabel, authorOf } = useWorkWords();
   const grove = useGrove(farmId);
@@ -26,4 +27,4 @@ export default function WorkRow({ farmId, entry, onOpen }) {
       onPress={() => onOpen(entry.id)}
     />
   );
-}
+});

@@ -37,7 +37,7 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
       : workChanges.delete(farmId, entry.id);
   const mayChange = useMayMake(changes);
   const deleting = useAction(() => writeHeld(changes, t(`work.deleted.${outcome}`, values)), {
-    once: true,
+    final: true,
   });
 
   function correct() {

@@ -30,6 +30,6 @@ export function useSavePlan(farmId) {
     showToast(count > 0 ? t('map.savedPalms', { count }) : t('map.savedChanges'));
   }
 
-  const saving = useAction(save, { once: true });
-  return { ...(saving.busy || saving.done ? heldSite : site), saving };
+  const saving = useAction(save, { final: true });
+  return { ...(heldSite && !saving.error ? heldSite : site), saving };
 }
