@@ -1,6 +1,6 @@
 import { addressOf, recordChanges } from './recordChanges.js';
 
-export const saleChanges = recordChanges('sales');
+const saleChanges = recordChanges('sales');
 export const expenseChanges = recordChanges('expenses');
 
 export const NEW_EXPENSE = {

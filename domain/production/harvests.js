@@ -28,7 +28,7 @@ export const harvestsIn = (record) => (record.detached || record.own ? partsOf(r
 export const listHarvests = memoize((records) => records.flatMap(harvestsIn));
 
 /** One palm's part of a harvest. To correct or delete it changes that palm only. */
-export function shareOfPalm(harvest, palmId) {
+function shareOfPalm(harvest, palmId) {
   const sharedBy = countPalmSet(harvest.palms);
   if (sharedBy === 1) return harvest;
   const palms = palmSetOf([palmId]);

@@ -66,7 +66,7 @@ function detach(record, { palms }) {
   return harvestsIn(rest).length > 0 ? rest : tombstoneOf(record);
 }
 
-const shared = sharedEntity({ editable: HARVEST_FIELDS });
+const shared = sharedEntity(HARVEST_FIELDS);
 const edit = shared.operations.update.shape;
 const palmIdSchema = string()
   .required()

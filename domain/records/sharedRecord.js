@@ -2,16 +2,9 @@ import { number } from 'yup';
 import { farmFeed } from '../feeds.js';
 import { memoize } from '../memoize.js';
 import { parsePalmId } from '../palms/ids.js';
-import {
-  countPalmSet,
-  intersectPalmSets,
-  isPalmSet,
-  palmSetHas,
-  subtractPalmSets,
-  unitePalmSets,
-} from '../palms/palmSet.js';
-import { idSchema, satisfying } from '../schemas.js';
-import { plainOperations, tombstoneOf } from './plainRecord.js';
+import { countPalmSet, isPalmSet, palmSetHas, subtractPalmSets } from '../palms/palmSet.js';
+import { satisfying } from '../schemas.js';
+import { plainOperations } from './plainRecord.js';
 
 // A shared record keeps two sets that only grow: the `palms` that it was recorded on, and those
 // `detached` since. So removals made on different phones all hold, in whatever order they arrive.
@@ -35,19 +28,13 @@ export function newestFirst(records) {
   return [...records].sort(byDay);
 }
 
-function detach(record, { palms }) {
-  const held = intersectPalmSets(palms, record.palms);
-  const rest = { ...record, detached: unitePalmSets(record.detached ?? {}, held) };
-  return countPalmsOf(rest) > 0 ? rest : tombstoneOf(record);
-}
-
 export const isOwnRecord = ({ op }, record, { uid }) => op === 'create' || record?.byUserId === uid;
 
 /** An entity whose records are logged on a set of palms, and are their author's or the owner's to change. */
-export function sharedEntity({ editable, fixed }) {
+export function sharedEntity(editable) {
   const plain = plainOperations({
     editable,
-    fixed: { ...fixed, palms: palmSetSchema, loggedAt: number().integer().required() },
+    fixed: { palms: palmSetSchema, loggedAt: number().integer().required() },
   });
   const createSigned = (absent, change, context) => ({
     ...plain.create.apply(absent, change, context),
@@ -58,7 +45,6 @@ export function sharedEntity({ editable, fixed }) {
     operations: {
       ...plain,
       create: { ...plain.create, apply: createSigned },
-      detach: { shape: { id: idSchema, palms: palmSetSchema }, apply: detach },
     },
     may: { supervisor: isOwnRecord },
     nestedFields: ['palms', 'detached'],

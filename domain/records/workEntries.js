@@ -1,7 +1,8 @@
 import { memoize } from '../memoize.js';
-import { unitePalmSets } from '../palms/palmSet.js';
+import { intersectPalmSets, unitePalmSets } from '../palms/palmSet.js';
 import { daySchema, idSchema, nameSchema, noteSchema, pastDaySchema } from '../schemas.js';
-import { palmSetSchema, sharedEntity } from './sharedRecord.js';
+import { tombstoneOf } from './plainRecord.js';
+import { countPalmsOf, palmSetSchema, sharedEntity } from './sharedRecord.js';
 
 /** The everyday jobs, and then the year's in their order. A type may also be the user's own words. */
 export const WORK_TYPES = [
@@ -36,12 +37,23 @@ export const workInputs = (today) => ({ ...WORK_FIELDS, date: pastDaySchema(toda
 
 export const typesUsed = memoize((entries) => [...new Set(entries.map((entry) => entry.type))]);
 
-const shared = sharedEntity({ editable: WORK_FIELDS });
-
 /** Adds palms that were left out. One that was deleted from the entry stays deleted. */
-const attach = {
-  shape: { id: idSchema, palms: palmSetSchema },
-  apply: (entry, { palms }) => ({ ...entry, palms: unitePalmSets(entry.palms, palms) }),
-};
+const attach = (entry, { palms }) => ({ ...entry, palms: unitePalmSets(entry.palms, palms) });
 
-export const workEntries = { ...shared, operations: { ...shared.operations, attach } };
+function detach(entry, { palms }) {
+  const held = intersectPalmSets(palms, entry.palms);
+  const rest = { ...entry, detached: unitePalmSets(entry.detached ?? {}, held) };
+  return countPalmsOf(rest) > 0 ? rest : tombstoneOf(entry);
+}
+
+const shared = sharedEntity(WORK_FIELDS);
+const shape = { id: idSchema, palms: palmSetSchema };
+
+export const workEntries = {
+  ...shared,
+  operations: {
+    ...shared.operations,
+    attach: { shape, apply: attach },
+    detach: { shape, apply: detach },
+  },
+};
