@@ -8,7 +8,8 @@ export function createModel() {
   const bulks = [];
 
   return {
-    log: (id, numbers) => entries.set(id, { numbers, note: '' }),
+    log: (id, numbers) => entries.set(id, { logged: numbers, added: [], note: '' }),
+    add: (id, numbers) => entries.get(id).added.push(...numbers),
     editNote: (id, note) => Object.assign(entries.get(id), { note }),
 
     /** Deletes from one palm, or with no number from all. Gives its undo. */
@@ -23,15 +24,18 @@ export function createModel() {
       return () => Object.assign(bulk, { undone: true });
     },
 
-    workLog() {
+    /** An entry that lost all its first palms while another phone added more may have gone, as `found`. */
+    workLog(found) {
       const isDeleted = (id, number) =>
         [...deletions].some(
           (deletion) => deletion.id === id && (deletion.number ?? number) === number,
         );
-      const rows = [...entries].map(([id, { numbers, note }]) => [
-        id,
-        { note, numbers: numbers.filter((number) => !isDeleted(id, number)) },
-      ]);
+      const mayStand = ([id, { logged }]) =>
+        id in found || !logged.every((number) => isDeleted(id, number));
+      const rows = [...entries].filter(mayStand).map(([id, { logged, added, note }]) => {
+        const numbers = [...new Set([...logged, ...added])].sort();
+        return [id, { note, numbers: numbers.filter((number) => !isDeleted(id, number)) }];
+      });
       return Object.fromEntries(rows.filter(([, { numbers }]) => numbers.length > 0));
     },
 

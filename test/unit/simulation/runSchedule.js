@@ -35,9 +35,11 @@ function checkNothingReturned(phone, farmId) {
   const log = workLogOf(phone, farmId);
   for (const id of Object.keys({ ...phone.lastSeen, ...log })) {
     const numbers = log[id]?.numbers ?? [];
-    const returned = numbers.filter((number) => phone.lastSeen[id]?.includes(number) === false);
+    const { shown = [], gone = [] } = phone.lastSeen[id] ?? {};
+    const returned = numbers.filter((number) => gone.includes(number));
     assert.deepEqual(returned, [], 'deleted work returned');
-    phone.lastSeen[id] = numbers;
+    const going = shown.filter((number) => !numbers.includes(number));
+    phone.lastSeen[id] = { shown: numbers, gone: [...gone, ...going] };
   }
 }
 
@@ -71,7 +73,7 @@ export async function runSchedule(seed) {
   await syncAll(...phones);
   for (const phone of phones) {
     assert.deepEqual(phone.outbox(), []);
-    assert.deepEqual(workLogOf(phone, farmId), model.workLog());
+    assert.deepEqual(workLogOf(phone, farmId), model.workLog(workLogOf(a, farmId)));
     assert.deepEqual(phone.palms(farmId), a.palms(farmId));
   }
   for (const { number, notes } of a.palms(farmId)) {

@@ -28,6 +28,10 @@ const unconditional =
 
 const BROKEN_MERGES = {
   'one removal replaces another': [workEntries.operations.detach, forgetting('detached')],
+  'adding a palm brings back a deleted one': [
+    workEntries.operations.attach,
+    forgetting('detached'),
+  ],
   'the note that arrives last wins': [workEntries.operations.update, forgetting('stamps')],
   'the palm edit that arrives last wins': [palms.operations.update, forgetting('stamps')],
   'Undo overwrites a later edit': [palms.operations.update, unconditional],

@@ -1,5 +1,7 @@
 import { setOnPalms } from '../../../domain/changes/palmChanges.js';
-import { workChanges } from '../../../domain/changes/workChanges.js';
+import { correctWork, workChanges } from '../../../domain/changes/workChanges.js';
+import { farmFeed } from '../../../domain/feeds.js';
+import { selectRecord } from '../../../src/store/selectors.js';
 import { deleteFrom, logOn, palmsNumbered, workLogOf } from '../../support/work.js';
 
 // Each step tells the model only once the phone has said that it saved.
@@ -43,6 +45,17 @@ export const STEPS = {
     if (!id) return;
     await phone.write(workChanges.update(farmId, id, { note }));
     model.editNote(id, note);
+  },
+  async correctPalms({ phone, farmId, model, random }) {
+    const log = workLogOf(phone, farmId);
+    const id = random.pick(Object.keys(log).sort());
+    if (!id) return;
+    const seen = log[id].numbers;
+    const wanted = random.numbers(random.pick(seen));
+    const entry = selectRecord(phone.state(), farmFeed(farmId), 'workEntries', id);
+    await phone.write(correctWork(farmId, entry, { palms: palmsNumbered(phone, farmId, wanted) }));
+    model.add(id, wanted);
+    for (const number of seen) if (!wanted.includes(number)) model.delete(id, number);
   },
   deleteFromPalm: (scene) => deleteWork(scene, true),
   deleteFromAll: (scene) => deleteWork(scene, false),
