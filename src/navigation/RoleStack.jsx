@@ -8,6 +8,7 @@ import { isForWriting, ROUTES } from './routes.js';
 import Scene, { SCENE_OPTIONS } from './Scene';
 import ScreenGuard from './ScreenGuard';
 import { useAccountUpkeep } from './useAccountUpkeep.js';
+import { useOverruledNotice } from './useOverruledNotice.js';
 import WriteGate from './WriteGate';
 
 const Stack = createNativeStackNavigator();
@@ -24,6 +25,7 @@ export default function RoleStack() {
   const { direction } = useWords();
   const role = useSelector((state) => state.account.role);
   useAccountUpkeep();
+  useOverruledNotice();
   useEffect(() => clearToasts, []);
   return (
     <NavigationContainer key={role} direction={direction} documentTitle={{ enabled: false }}>

@@ -109,6 +109,27 @@ test('an open sheet follows sync, and closes with the reason when its entry goes
   await expect(user.page.getByRole('dialog')).toBeHidden();
 });
 
+test('an offline correction of an entry that was deleted elsewhere is explained', async ({
+  openPhone,
+}) => {
+  const { desk, farmId } = await deskWithFarm();
+  const id = await logOn(desk, farmId, '1-5');
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  await openEntry(user, 2);
+  await setAirplaneMode(user.page, true);
+  await user.tap('work.correct');
+  await user.field('common.note').fill('Dry fronds only');
+  await user.tap('common.save');
+  await desk.write(workChanges.delete(farmId, id));
+  await desk.sync();
+
+  await setAirplaneMode(user.page, false);
+  const change = user.t('sync.changes.workEntries.update');
+  await expect(user.text('sync.overruled', { change })).toBeVisible(NEXT_PULL);
+  await user.sees('work.noneOnPalm');
+});
+
 test("the farm's log is filtered by type and period, and an entry is corrected", async ({
   openPhone,
 }) => {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { editPalms } from '../../../domain/changes/palmChanges.js';
 import { correctWork, workChanges } from '../../../domain/changes/workChanges.js';
 import { farmFeed } from '../../../domain/feeds.js';
+import { findOverruledEdit } from '../../../src/store/overruled.js';
 import { selectRecord, selectRefusal } from '../../../src/store/selectors.js';
 import { newId, syncAll } from '../../support/headlessPhone.js';
 import { DAY } from '../../support/memory/clock.js';
@@ -26,6 +27,18 @@ for (const order of [(a, b) => [a, b], (a, b) => [b, a]]) {
     for (const phone of [a, b]) assert.deepEqual(numbersOn(phone), [1, 4, 5]);
   });
 }
+
+test("an edit that loses to another phone's deletion is noticed once, by its author", async () => {
+  const { a, b, farmId, id } = await entryOnFivePalms();
+  const noticed = [];
+  for (const [name, phone] of Object.entries({ a, b })) {
+    phone.store.subscribe((...states) => findOverruledEdit(...states) && noticed.push(name));
+    await phone.write(workChanges.update(farmId, id, { note: name }));
+  }
+  await a.write(workChanges.delete(farmId, id));
+  await syncAll(a, b);
+  assert.deepEqual(noticed, ['b']);
+});
 
 test('removals that together empty an entry remove it', async () => {
   const { a, b, farmId, id, numbersOn } = await entryOnFivePalms();
