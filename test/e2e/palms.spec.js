@@ -1,5 +1,6 @@
+import { deleteFarm } from '../../domain/changes/farmChanges.js';
 import { setOnPalms } from '../../domain/changes/palmChanges.js';
-import { palmsNumbered } from '../support/work.js';
+import { logOn, palmsNumbered } from '../support/work.js';
 import { expect, test } from './support/fixtures.js';
 import { openPalm } from './support/palms.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
@@ -66,4 +67,29 @@ test('a palm is found in any digits, edited, renumbered and stepped from', async
   await user.sees('palms.unknown');
   await user.back();
   await openPalm(user, 13, 'khalas sick');
+});
+
+test("a palm's page that was drawn ahead gives way to the palm tapped, and goes with its farm", async ({
+  openPhone,
+}) => {
+  const { desk, farmId } = await deskWithFarm();
+  await logOn(desk, farmId, 1);
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  const workOnFirstPalm = user.page.getByText(user.t('work.types.pruning'));
+  await user.text('palms.title').tap();
+  await expect(workOnFirstPalm).toBeAttached();
+  await expect(workOnFirstPalm).toBeHidden();
+
+  await user.text('palms.numbered', { number: 3 }).tap();
+  await expect(user.heading('palms.numbered', { number: 3 })).toBeVisible();
+  await user.sees('work.noneOnPalm');
+
+  await user.back();
+  await expect(workOnFirstPalm).toBeAttached();
+  await desk.write(deleteFarm(farmId));
+  await desk.sync();
+  await expect(user.text('farms.gone')).toBeVisible({ timeout: 30_000 });
+  await user.sees('farms.emptyTitle');
+  await expect(workOnFirstPalm).not.toBeAttached();
 });

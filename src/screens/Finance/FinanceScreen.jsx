@@ -3,6 +3,7 @@ import { entriesOf } from '../../../domain/finance/entries.js';
 import { profitOf } from '../../../domain/finance/profit.js';
 import { wholeYear, yearOf } from '../../../domain/periods.js';
 import Banner from '../../components/Banner';
+import BelowTheFold from '../../components/BelowTheFold';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
@@ -60,9 +61,11 @@ export default function FinanceScreen({ navigation, route }) {
           onPress={() => navigation.navigate('ProfitReport', { period })}
         />
       </Card>
-      {entries.length > 0 && <MonthlyChart {...about} entries={entries} />}
-      <Categories {...about} entries={entries} />
-      <Holdings farm={farm} />
+      <BelowTheFold>
+        {entries.length > 0 && <MonthlyChart {...about} entries={entries} />}
+        <Categories {...about} entries={entries} />
+        <Holdings farm={farm} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { seasonsOf } from '../../../domain/production/seasons.js';
+import BelowTheFold from '../../components/BelowTheFold';
 import Page from '../../components/Page';
 import LastLogged from './LastLogged';
 import NoHarvests from './NoHarvests';
@@ -20,7 +21,9 @@ export default function Seasons({ farmId, header }) {
         <>
           <SeasonChart seasons={seasons} chosen={chosen} onChoose={setYear} />
           <LastLogged farmId={farmId} />
-          <SeasonShares farmId={farmId} season={chosen} />
+          <BelowTheFold>
+            <SeasonShares farmId={farmId} season={chosen} />
+          </BelowTheFold>
         </>
       ) : (
         <NoHarvests />
