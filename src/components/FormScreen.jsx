@@ -26,7 +26,9 @@ export default function FormScreen({ form, saveLabel, onSaved, deletion, childre
   const guard = useRef(null);
 
   async function finishWith(action) {
-    if (!(await action()) || !navigation.isFocused()) return;
+    const succeeded = await action();
+    const isStillOpen = guard.current && navigation.isFocused();
+    if (!succeeded || !isStillOpen) return;
     guard.current.standDown();
     (onSaved ?? navigation.goBack)();
   }

@@ -54,7 +54,6 @@ export function useForm({ schema, initialValues, onSave }) {
     submit: () => (checked.clean ? save(checked.clean) : submitForm()),
     dirty,
     busy: saving.busy,
-
     problem: Object.keys(errors).length > 0 ? explain({ code: 'checkFields' }) : saving.problem,
   };
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 
 /** Runs in the page. The map library's own credits are not ours to size. */
 function findFlaws() {
-  const flaws = [];
+  const flaws = document.body.textContent.includes('\0') ? ['an icon with no glyph'] : [];
   const top = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
   const controls = 'button, input, select, textarea, [role=button], [role=radio], [role=checkbox]';
   for (const element of top.querySelectorAll('*')) {
