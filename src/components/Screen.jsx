@@ -1,15 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR, SPACE } from '../constants/theme.js';
 import Bar from './Bar';
 import Page from './Page';
-import TapGuard from './TapGuard';
-
-/** A double tap on one screen's pinned button must not press what the next has in its place. */
-function ArrivalGuard() {
-  return useIsFocused() && <TapGuard style={styles.thumbZone} />;
-}
 
 /**
  * The frame of every screen: the bar with its `actions`, a body that scrolls, and a pinned `footer`,
@@ -24,14 +17,12 @@ export default function Screen({ title, actions, footer, bare, children }) {
       {bare ? <View style={styles.screen}>{children}</View> : <Page>{children}</Page>}
       {footer && <View style={styles.footer}>{footer}</View>}
       <View style={[{ height: bottom }, footer && styles.underFooter]} />
-      <ArrivalGuard />
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLOR.page },
-
   footer: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
@@ -40,6 +31,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: COLOR.hairline,
   },
-  thumbZone: { top: 'auto', height: 110 },
   underFooter: { backgroundColor: COLOR.card },
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOR, PHONE_WIDTH, RADIUS, SPACE } from '../constants/theme.js';
@@ -7,6 +7,7 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Mirrored from './Mirrored';
 import Row from './Row';
+import { guardLastTap, noteTap } from './secondTap.js';
 import TapGuard from './TapGuard';
 import { takeOverToasts } from './toast.js';
 import Toasts from './Toasts';
@@ -16,6 +17,7 @@ export default function Sheet({ title, subtitle, onClose, footer, children, ...m
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => takeOverToasts(), []);
+  useLayoutEffect(() => guardLastTap, []);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose} {...modal}>
       <Mirrored>
@@ -25,7 +27,13 @@ export default function Sheet({ title, subtitle, onClose, footer, children, ...m
           onAccessibilityEscape={onClose}
           style={[styles.stage, { paddingTop: top }]}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPressIn={noteTap}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={styles.toasts}>
             <Toasts />
           </View>

@@ -9,6 +9,9 @@ import Row from './Row';
 import TapGuard from './TapGuard';
 import { useToasts } from './toast.js';
 
+// Undo may come up where Delete was, and nobody means to press it before they could have read it.
+const READING_MS = 700;
+
 function Strip({ message, icon = 'checkmark-circle', undo }) {
   const { t } = useWords();
   useSpokenNotice(message);
@@ -19,7 +22,7 @@ function Strip({ message, icon = 'checkmark-circle', undo }) {
         {message}
       </AppText>
       {undo && <Button kind="onForest" label={t('common.undo')} onPress={undo} />}
-      {undo && <TapGuard />}
+      {undo && <TapGuard ms={READING_MS} />}
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../constants/theme.js';
+import { noteTap } from './secondTap.js';
 
 // As on a phone, a tap in a browser leaves the keyboard and its field as they are.
 const keepFocus = (event) => event.preventDefault();
@@ -12,6 +13,7 @@ export default function Touchable({ role = 'button', label, disabled, style, ...
       aria-label={label}
       disabled={disabled}
       onMouseDown={keepFocus}
+      onPressIn={noteTap}
       style={({ pressed }) => [
         styles.target,
         style,

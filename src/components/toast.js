@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { guardLastTap } from './secondTap.js';
 
 const NOTICE_MS = 4000;
 const UNDO_MS = 10_000;
@@ -34,23 +35,28 @@ export function showToast(message, icon = 'checkmark-circle') {
  * Offers Undo for 10 s. One with an `onEnd` becomes final when it ends, so it outlasts the next few
  * offers; any other gives way to the next.
  */
-export function offerUndo({ message, onUndo, onEnd }) {
-  const offer = { message, onEnd };
+export function offerUndo({ onUndo, lifeMs = UNDO_MS, ...offer }) {
   offer.undo = () => {
     if (!showing().includes(offer)) return;
     onUndo();
     end(offer);
+    guardLastTap();
   };
   const offers = showing().filter((toast) => toast.undo);
   const kept = offers.filter((toast) => toast.onEnd).slice(1 - MOST_OFFERS);
   add(
     offer,
-    UNDO_MS,
+    lifeMs,
     offers.filter((toast) => !kept.includes(toast)),
   );
 }
 
 export const clearToasts = () => showing().forEach(end);
+
+export const endOffersOn = (recordId) =>
+  showing()
+    .filter(({ editedIds }) => editedIds?.includes(recordId))
+    .forEach(end);
 
 export const liftToasts = (lift) => useToasts.setState({ lift });
 

@@ -5,6 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Mirrored from '../components/Mirrored';
+import SecondTapGuard from '../components/SecondTapGuard';
 import ToastHost from '../components/ToastHost';
 import { FONT_FILES } from '../constants/fonts.js';
 import { COLOR, PHONE_WIDTH } from '../constants/theme.js';
@@ -47,6 +48,7 @@ export default function AppFrame({ children }) {
             <Mirrored>
               {children}
               <ToastHost />
+              <SecondTapGuard />
             </Mirrored>
           </View>
         </WordsContext>

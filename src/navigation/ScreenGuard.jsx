@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { guardLastTap } from '../components/secondTap.js';
 import { showToast } from '../components/toast.js';
 import { useSelector, useUser } from '../hooks/useUser.js';
 import { useWords } from '../hooks/useWords.js';
@@ -31,6 +32,10 @@ export default function ScreenGuard({ route, navigation, children }) {
   useEffect(() => {
     if (farmIsGone) returnToFarms();
   }, [farmIsGone, isFocused]);
+
+  useLayoutEffect(() => {
+    if (isFocused) guardLastTap();
+  }, [isFocused]);
 
   const renderFault = ({ resetErrorBoundary }) => (
     <FaultScreen
