@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Refusal } from '../../domain/refusal.js';
 import { erase, find, keep } from './fileArea';
 
 const UNSENT = 'dev/unsentPhoto/';
@@ -26,8 +27,12 @@ export function createMediaStore(serverUrl) {
   return {
     async save(uri) {
       const path = randomUUID();
-      await keep(path, uri);
-      await AsyncStorage.setItem(UNSENT + path, '');
+      try {
+        await keep(path, uri);
+        await AsyncStorage.setItem(UNSENT + path, '');
+      } catch {
+        throw new Refusal('storageFull');
+      }
       return path;
     },
     async remove(path) {

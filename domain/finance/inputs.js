@@ -41,8 +41,14 @@ export const expenseInputs = (currency, today) =>
     ),
   });
 
-export const priceInputs = (cost, currency) =>
-  object({
+/** For a new price, or to correct the one that applies from `ownDay`. */
+export function priceInputs(cost, currency, ownDay) {
+  function findDayProblem(from) {
+    if (from <= cost.date) return 'priceBeforeStart';
+    return from !== ownDay && cost.prices?.[from] && 'priceDayTaken';
+  }
+  return object({
     amount: moneyInput(currency).required(),
-    from: withRule(daySchema.required(), (from) => from <= cost.date && 'priceBeforeStart'),
+    from: withRule(daySchema.required(), findDayProblem),
   });
+}

@@ -33,14 +33,26 @@ function testsFor(grove, phrase, labels) {
   return states.length > 0 ? { health: among(states) } : null;
 }
 
+/** A palm must pass on every field that was named, and may match any phrase about one field. */
+function combine(parts) {
+  const tests = {};
+  for (const [field, passes] of parts.flatMap(Object.entries)) {
+    const earlier = tests[field];
+    tests[field] = earlier ? (value) => earlier(value) || passes(value) : passes;
+  }
+  return tests;
+}
+
 /**
  * Finds palms by number, variety or health, or by several at once: "khalas sick". The `labels` are
  * the user's words for each state of health, for `unknown` and for `palm`.
  */
 export function searchPalms(grove, query, labels) {
-  const whole = testsFor(grove, query, labels);
+  // A range that is still being typed, such as "12-", finds its start.
+  const typed = toPlainText(query).replace(/[\s\p{P}]+$/u, '');
+  const whole = testsFor(grove, typed, labels);
   const parts = whole
     ? [whole]
-    : (toPlainText(query).match(PHRASES) ?? ['']).map((word) => testsFor(grove, word, labels));
-  return parts.includes(null) ? [] : scanPalms(grove, Object.assign({}, ...parts));
+    : (typed.match(PHRASES) ?? ['']).map((word) => testsFor(grove, word, labels));
+  return parts.includes(null) ? [] : scanPalms(grove, combine(parts));
 }

@@ -9,8 +9,10 @@ export default function Chips({ label, options, value, onChange }) {
   const row = useRef(null);
   const chosenChip = useRef(null);
   const place = options.findIndex((option) => option.value === value);
+  const centred = useRef(0);
   useEffect(() => {
-    if (place > 0) centreInRow(row.current, chosenChip.current);
+    if (place >= 0 && place !== centred.current) centreInRow(row.current, chosenChip.current);
+    centred.current = place;
   }, [place]);
 
   return (

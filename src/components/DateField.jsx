@@ -23,6 +23,6 @@ export default function DateField({ label, hint, error, style, ...picker }) {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: SPACE.md },
+  box: { paddingStart: SPACE.md, paddingEnd: SPACE.sm, gap: SPACE.xs },
   day: { flex: 1 },
 });

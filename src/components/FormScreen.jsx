@@ -14,18 +14,30 @@ import UnsavedGuard from './UnsavedGuard';
 /**
  * The screen around a `useForm`: a pinned save button, and a question before typing is thrown away.
  * Once the form is saved it goes back, or calls `onSaved`. Given the changes of its record's
- * `deletion`, it ends with a Delete that can be undone.
+ * `deletion`, it ends with a Delete, whose Undo is offered under the `recordName`.
  */
-export default function FormScreen({ form, saveLabel, onSaved, deletion, children, ...screen }) {
-  const { t } = useWords();
+export default function FormScreen({
+  form,
+  saveLabel,
+  onSaved,
+  deletion,
+  recordName,
+  children,
+  ...screen
+}) {
+  const { t, format } = useWords();
   const navigation = useNavigation();
   const { writeHeld } = useUndoable();
   const lock = useLock();
-  const deleting = useAction(() => writeHeld(deletion, t('common.deleted')), { final: true });
-  const { pageRef, faulty } = useFaultyFields(form.problem);
+  const deleting = useAction(
+    () => writeHeld(deletion, format.facts(t('common.deleted'), format.brief(recordName ?? ''))),
+    { final: true },
+  );
+  const { pageRef, faulty } = useFaultyFields(form.refusals);
   const guard = useRef(null);
 
   async function finishWith(action) {
+    deleting.reset();
     const succeeded = await action();
     const isStillOpen = guard.current && navigation.isFocused();
     if (!succeeded || !isStillOpen) return;

@@ -10,7 +10,7 @@ const POINTS_ALONG_THE_TEXT = /back|forward|undo|redo|send|log-out|list/;
 /** An Ionicon, or the app's own mark under the name "palm". AppFrame has loaded the font. */
 export default function Icon({ name, size = 22, color = COLOR.frond }) {
   const { isRtl } = useWords();
-  if (name === 'palm') return <Mark size={size * 1.25} color={color} />;
+  if (name === 'palm') return <Mark size={size * 1.25} color={color} style={overhangOf(size)} />;
   const look = lookOf(size, color, isRtl && POINTS_ALONG_THE_TEXT.test(name));
   return (
     <Text aria-hidden allowFontScaling={false} style={look}>
@@ -18,6 +18,9 @@ export default function Icon({ name, size = 22, color = COLOR.frond }) {
     </Text>
   );
 }
+
+// The mark's thin fronds are drawn larger than a glyph, in a glyph's room.
+const overhangOf = styleBy((size) => ({ marginVertical: -size / 10 }));
 
 const lookOf = styleBy((fontSize, color, mirrored) => ({
   fontFamily: Ionicons.getFontFamily(),

@@ -10,5 +10,11 @@ export default function Offstage({ hidden, children }) {
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0, ...Platform.select({ web: { contentVisibility: 'hidden' } }) },
+  hidden: {
+    opacity: 0,
+    ...Platform.select({
+      web: { contentVisibility: 'hidden' },
+      default: { pointerEvents: 'none' },
+    }),
+  },
 });

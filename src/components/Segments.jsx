@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { SPACE } from '../constants/theme.js';
 import { useIsCramped } from '../hooks/useIsCramped.js';
 import Choice from './Choice';
@@ -13,6 +14,13 @@ export default function Segments({ label, options, value, onChange }) {
     { flexGrow: 1 },
     !isCramped && { minWidth: `${100 / options.length - GAP_PERCENT}%` },
   ];
+
+  // A choice may bring up another field, and what is typed next must not go into the last.
+  function choose(option) {
+    Keyboard.dismiss();
+    onChange(option);
+  }
+
   return (
     <Row
       wrap
@@ -25,7 +33,7 @@ export default function Segments({ label, options, value, onChange }) {
         <Choice
           key={own}
           chosen={own === value}
-          onPress={() => onChange(own)}
+          onPress={() => choose(own)}
           style={tile}
           {...option}
         />

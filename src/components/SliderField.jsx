@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { useRef, useState } from 'react';
 import { I18nManager, Platform, StyleSheet, View } from 'react-native';
 import { COLOR, TARGET } from '../constants/theme.js';
 import { useWords } from '../hooks/useWords.js';
@@ -8,6 +9,15 @@ import IconButton from './IconButton';
 /** A whole number from 0 to `max`: a slider to get near it, and a button at each end to be exact. */
 export default function SliderField({ label, valueText, hint, error, max, value, onChange }) {
   const { t, isRtl } = useWords();
+  const valueAtTouch = useRef(value);
+  const [scrolls, setScrolls] = useState(0);
+
+  // In a browser the slider holds on to a finger that is scrolling the page, so a fresh one replaces it.
+  function letGo() {
+    onChange(valueAtTouch.current);
+    setScrolls(scrolls + 1);
+  }
+
   return (
     <Field label={`${label}: ${valueText}`} hint={hint} error={error}>
       <View style={inputBox(error)}>
@@ -18,6 +28,7 @@ export default function SliderField({ label, valueText, hint, error, max, value,
           onPress={() => onChange(Math.ceil(value) - 1)}
         />
         <Slider
+          key={scrolls}
           aria-label={label}
           accessibilityLabel={label}
           aria-valuemin={0}
@@ -32,6 +43,8 @@ export default function SliderField({ label, valueText, hint, error, max, value,
           maximumValue={max}
           value={value}
           onValueChange={onChange}
+          onSlidingStart={() => (valueAtTouch.current = value)}
+          onPointerCancel={Platform.select({ web: letGo })}
           minimumTrackTintColor={COLOR.frond}
           maximumTrackTintColor={COLOR.outline}
           thumbTintColor={COLOR.forest}

@@ -20,20 +20,20 @@ const topOf = (field, page) =>
     field.measureLayout(page.getInnerViewRef(), (_left, top) => resolve(top));
   });
 
-/** When a form gets a `problem`, scrolls its page to the first field that has an error. */
-export function useFaultyFields(problem) {
+/** Each time that a form refuses to save, scrolls its page to the first field that has an error. */
+export function useFaultyFields(refusals) {
   const pageRef = useRef(null);
   const [faulty] = useState(() => new Set());
 
   useEffect(() => {
-    if (!problem || faulty.size === 0) return;
+    if (refusals === 0 || faulty.size === 0) return;
     Promise.all([...faulty].map((field) => topOf(field.current, pageRef.current))).then((tops) =>
       pageRef.current?.scrollTo({
         y: Math.max(0, Math.min(...tops) - SPACE.roomy),
         animated: false,
       }),
     );
-  }, [problem, faulty]);
+  }, [refusals, faulty]);
 
   return { pageRef, faulty };
 }

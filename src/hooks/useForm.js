@@ -54,6 +54,7 @@ export function useForm({ schema, initialValues, onSave }) {
     submit: () => (checked.clean ? save(checked.clean) : submitForm()),
     dirty,
     busy: saving.busy,
+    refusals: submitCount,
     problem: Object.keys(errors).length > 0 ? explain({ code: 'checkFields' }) : saving.problem,
   };
 }

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { recordChanges } from '../../domain/changes/recordChanges.js';
+import { useRecordAsOpened } from './useRecordAsOpened.js';
 import { useServices } from './useServices.js';
-import { useRecord, useUser } from './useUser.js';
+import { useUser } from './useUser.js';
 
 /**
  * For a form that makes a record, or with an `id` corrects one. Gives the `record` as it was opened,
@@ -10,7 +10,7 @@ import { useRecord, useUser } from './useUser.js';
 export function useRecordEditor(holderId, entity, id) {
   const { newId } = useServices();
   const { store } = useUser();
-  const [record] = useState(useRecord(holderId, entity, id));
+  const record = useRecordAsOpened(holderId, entity, id);
   const changes = recordChanges(entity);
   return {
     record,

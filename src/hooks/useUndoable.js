@@ -2,16 +2,27 @@ import { offerUndo, showToast } from '../components/toast.js';
 import { useUser } from './useUser.js';
 import { useWords } from './useWords.js';
 
+const TIME_TO_MAKE_ROOM_MS = 120_000;
+
+const editedBy = (changes) =>
+  changes.filter(({ op }) => !['delete', 'detach'].includes(op)).map(({ id }) => id);
+
 /** Writes that offer Undo. The offer outlives the screen that made it. */
 export function useUndoable() {
   const { t, explain } = useWords();
   const { store } = useUser();
 
-  const report = (undoing) =>
-    undoing.then(
-      () => showToast(t('common.undone'), 'arrow-undo'),
-      (error) => showToast(explain(error), 'alert-circle'),
-    );
+  async function undoBy(takeBack) {
+    try {
+      await takeBack();
+      showToast(t('common.undone'), 'arrow-undo');
+    } catch (error) {
+      const [message, icon] = [explain(error), 'alert-circle'];
+      if (error.code !== 'storageFull') showToast(message, icon);
+      else
+        offerUndo({ message, icon, lifeMs: TIME_TO_MAKE_ROOM_MS, onUndo: () => undoBy(takeBack) });
+    }
+  }
 
   return {
     /** For deletions, which are final once sent: they wait in the outbox, and Undo takes them out. */
@@ -20,7 +31,8 @@ export function useUndoable() {
       if (!writeId) return;
       offerUndo({
         message,
-        onUndo: () => report(store.withdraw(writeId)),
+        editedIds: editedBy(changes),
+        onUndo: () => undoBy(() => store.withdraw(writeId)),
         // A store that was closed by signing out holds nothing back.
         onEnd: () => store.release(writeId).catch(() => {}),
       });
@@ -29,7 +41,11 @@ export function useUndoable() {
     /** For edits, which upload at once: Undo is another write. */
     async writeReversible({ changes, undo }, message, onUndone) {
       await store.write(changes, { undo });
-      offerUndo({ message, onUndo: () => report(store.write(undo).then(onUndone)) });
+      offerUndo({
+        message,
+        editedIds: editedBy(changes),
+        onUndo: () => undoBy(() => store.write(undo).then(onUndone)),
+      });
     },
   };
 }

@@ -95,7 +95,7 @@ test('an area chosen on the map fills the palm selector, from the selector or fr
   await pick(box(14, 8, [-3, -4]), 2);
   await user.radio('bulk.subjects.health').tap();
   await user.radio('palms.healths.watch').tap();
-  await user.tap('bulk.applyTo', { count: 2 });
+  await user.tap('bulk.setOn', { count: 2, field: user.t('bulk.fields.health') });
   await expect(user.page.getByRole('listitem').nth(1)).toHaveText('Watch2');
 });
 

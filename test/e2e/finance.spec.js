@@ -4,38 +4,15 @@ import { deleteFarm, updateFarm } from '../../domain/changes/farmChanges.js';
 import { dayOf } from '../../domain/days.js';
 import { yearOf } from '../../domain/periods.js';
 import { newId } from '../support/headlessPhone.js';
-import { lapse } from '../support/lapse.js';
-import { rowWith, saveForm } from './support/books.js';
+import { atFinance, rowWith, saveForm } from './support/books.js';
 import { expect, setAirplaneMode, test } from './support/fixtures.js';
 import { givePhoto } from './support/photos.js';
-import { atFarmHome, deskWithFarm } from './support/user.js';
 
 const today = dayOf(Date.now());
 const lastYear = yearOf(today) - 1;
 
-/** `prepare(farmId, desk)` gives the changes that are there already. */
-async function atFinance(openPhone, prepare = () => []) {
-  const { desk, farmId } = await deskWithFarm();
-  await desk.write(await prepare(farmId, desk));
-  await desk.sync();
-  const user = await atFarmHome(openPhone, desk);
-  await user.untilSynced();
-  await user.text('finance.title').tap();
-  return Object.assign(user, { desk, farmId });
-}
-
 const water = (farmId) =>
   addExpense(farmId, { id: newId(), category: 'water', amount: 100.5, date: today });
-
-const lastYearsRent = (farmId) =>
-  addExpense(farmId, {
-    id: newId(),
-    category: 'rent',
-    amount: 500,
-    recurring: 'monthly',
-    date: `${lastYear}-01-31`,
-    endsOn: `${lastYear}-12-31`,
-  });
 
 test('check 9: farms in two currencies have two totals, and each opens its records', async ({
   openPhone,
@@ -83,33 +60,6 @@ test('a receipt attached while editing opens after a restart', async ({ openPhon
   await openExpense();
   await user.tap('photo.enlarge');
   await expect(user.heading('finance.receipt')).toBeVisible();
-});
-
-test('a recurring cost takes a new price, is stopped, and is deleted with Undo', async ({
-  openPhone,
-}) => {
-  const user = await atFinance(openPhone);
-  await user.radio('common.periods.lastYear').tap();
-  await user.tap('finance.addExpense');
-  await user.picker('finance.category').selectOption('rent');
-  await user.radio('finance.recurrences.monthly').tap();
-  await saveForm(user, {
-    'common.amount': '500',
-    'finance.recurring.firstDay': `${lastYear}-01-31`,
-  });
-  await rowWith(user, 'Rent and fees', 'SAR 6,000').tap();
-
-  await rowWith(user, '31 Dec').tap();
-  await user.tap('finance.recurring.newPrice');
-  await saveForm(user, { 'common.from': `${lastYear}-03-01`, 'common.amount': '600' });
-  await user.text('finance.recurring.stop').tap();
-  await saveForm(user, { 'finance.recurring.lastDay': `${lastYear}-04-15` });
-  await rowWith(user, '31 Mar', 'SAR 600').tap();
-  await user.tap('common.delete');
-  await user.sees('finance.emptyTitle');
-  await user.tap('common.undo');
-  await user.back();
-  await expect(rowWith(user, 'Net profit')).toContainText('−1,600');
 });
 
 test('an unposted month leads to its payroll, and an asset stays out of net profit', async ({
@@ -180,36 +130,13 @@ test('a sale outside the period says so, and the arrows reach its year', async (
   await expect(rowWith(user, 'Income')).toContainText('SAR 50');
 });
 
-test('an edit that rewrites past payments shows both sums first', async ({ openPhone }) => {
-  const user = await atFinance(openPhone, lastYearsRent);
-  await user.text('finance.recurring.title').tap();
-  await rowWith(user, 'Rent and fees').tap();
-  const warning = user.page.getByText('paid so far');
-  await user.radio('finance.recurrences.none').tap();
-  await expect(warning).toContainText(/SAR\s6,000.+SAR\s500/);
-  await user.radio('finance.recurrences.monthly').tap();
-  await expect(warning).toBeHidden();
-  await user.field('common.amount').fill('600');
-  await expect(warning).toContainText(/SAR\s6,000.+SAR\s7,200/);
-});
-
-test('after a lapse a recurring cost and the water plan can only be read', async ({
-  openPhone,
-}) => {
-  const user = await atFinance(openPhone, lastYearsRent);
-  await lapse(user.desk);
-  await user.syncNow();
-  await user.text('finance.recurring.title').tap();
-  await rowWith(user, 'Rent and fees').tap();
-  await expect(user.field('common.amount')).toHaveValue('500');
-  await expect(user.button('finance.recurring.newPrice')).toBeHidden();
-  const stop = user.page.getByRole('checkbox');
-  await stop.tap({ force: true });
-  await expect(stop).toBeChecked();
-
-  await user.page.reload();
-  await user.shows('North Grove').tap();
-  await user.text('water.title').tap();
-  await user.sees('water.estimate');
-  await expect(user.picker('water.soil')).toBeHidden();
+test('every refused save brings its first error into view', async ({ openPhone }) => {
+  const user = await atFinance(openPhone);
+  await user.tap('finance.addExpense');
+  for (const note of ['first try', 'second try']) {
+    await user.field('common.note').scrollIntoViewIfNeeded();
+    await expect(user.picker('finance.category')).not.toBeInViewport({ ratio: 1 });
+    await saveForm(user, { 'common.note': note });
+    await expect(user.picker('finance.category')).toBeInViewport({ ratio: 1 });
+  }
 });

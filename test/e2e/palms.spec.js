@@ -19,18 +19,18 @@ test('check 4: Undo reverts a bulk update of 300 palms of one variety', async ({
   await user.field('selector.numbers').fill('١-٣٠٠، 400');
   await user.sees('selector.missing', { numbers: '\u2066400\u2069' });
   await user.radio('bulk.subjects.variety').tap();
-  await expect(user.button('bulk.clearOn', { count: 300 })).toBeVisible();
+  await expect(user.button('bulk.clearOn', { count: 300, field: 'variety' })).toBeVisible();
   await user.picker('palms.variety').selectOption({ label: 'Type a name…' });
   await user.field('palms.varietyName').fill('سُكَّري');
   await user.sees('palms.countsAs', { name: 'Sukkari' });
-  await user.tap('bulk.applyTo', { count: 300 });
+  await user.tap('bulk.setOn', { count: 300, field: user.t('bulk.fields.variety') });
 
   await user.text('home.unnamed', { count: 20 }).tap();
   await user.radio('selector.by.variety').tap();
   await user.picker('selector.variety').selectOption({ label: 'Sukkari' });
   await user.radio('bulk.subjects.health').tap();
   await user.radio('palms.healths.watch').tap();
-  await user.tap('bulk.applyTo', { count: 300 });
+  await user.tap('bulk.setOn', { count: 300, field: user.t('bulk.fields.health') });
   await user.text('palms.title').tap();
   await expect(chip('Watch.*300')).toBeVisible();
   await user.tap('common.undo');

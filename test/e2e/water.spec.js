@@ -57,6 +57,18 @@ for (const [language, rightEnd, leftEnd] of [
   });
 }
 
+test('scrolling the page from the slider leaves the top-up alone', async ({ openPhone }) => {
+  const owner = await atFarmHome(openPhone, (await deskWithFarm()).desk);
+  await owner.text('water.title').tap();
+  const slider = owner.page.getByRole('slider');
+  await slider.tap({ trial: true });
+  const { x, y, width, height } = await slider.boundingBox();
+  const at = (rise) => [x + width * 0.7, y + height / 2 - rise];
+  await stroke(owner.page, [[at(0), at(150)]]);
+  expect((await slider.boundingBox()).y).toBeLessThan(y);
+  await expect(slider).toHaveAttribute('aria-valuenow', '0');
+});
+
 test('a supervisor sees the table, and nothing to change it with', async ({ openPhone }) => {
   const supervisor = await atFarmHome(openPhone, (await freshSample()).supervisor);
   await supervisor.text('water.title').tap();

@@ -119,6 +119,10 @@ test('search finds palms by number, variety and health', () => {
     'khalas 2, 3': [2, 3],
     '2 3 sick': [2],
     'غير محدد': [11, 12, 20],
+    'sick, dead': [2, 6, 9],
+    'ghur ghars': [7, 8],
+    '12-': [12],
+    '١٢.': [12],
     Barhi: [],
     '؟': [],
   };

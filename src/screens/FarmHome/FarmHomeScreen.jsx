@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { idOfHit } from '../../../domain/palms/scan.js';
 import Offstage from '../../components/Offstage';
@@ -20,6 +20,12 @@ export default function FarmHomeScreen({ navigation, route }) {
   const farm = useFarm(farmId);
   const [query, setQuery] = useState('');
   const hits = usePalmSearch(farmId, query);
+  const list = useRef(null);
+
+  function search(text) {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setQuery(text);
+  }
 
   function openOnlyHit() {
     if (hits?.length === 1) navigation.navigate('PalmDetail', { farmId, palmId: idOfHit(hits[0]) });
@@ -32,7 +38,7 @@ export default function FarmHomeScreen({ navigation, route }) {
           <SearchField
             label={t('home.search')}
             value={query}
-            onChange={setQuery}
+            onChange={search}
             onSubmitEditing={openOnlyHit}
           />
         </View>
@@ -43,6 +49,7 @@ export default function FarmHomeScreen({ navigation, route }) {
         </Offstage>
         {hits && (
           <PalmHits
+            ref={list}
             farmId={farmId}
             hits={hits}
             initialNumToRender={ROWS_ABOVE_KEYBOARD}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { toRings } from '../../../domain/geometry/rings.js';
-import { countByHealth, countPalms } from '../../../domain/palms/grove.js';
+import { countPalms } from '../../../domain/palms/grove.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Disc from '../../components/Disc';
@@ -15,6 +15,7 @@ import { useWords } from '../../hooks/useWords.js';
 import FarmPlan from '../Farms/FarmPlan';
 import { draftNameOf } from '../Map/editor/draft.js';
 import { useAreaFigures } from '../Map/useAreaFigures.js';
+import { countNeedingCare } from '../Palms/health.js';
 
 const PLAN_HEIGHT = 140;
 
@@ -47,7 +48,6 @@ export default function MapCard({ farm }) {
     );
   }
 
-  const health = countByHealth(grove);
   const figures = [
     {
       value: format.number(countPalms(grove)),
@@ -55,10 +55,9 @@ export default function MapCard({ farm }) {
       onPress: () => open('PalmList'),
     },
     {
-      value: format.number((health.get('watch') ?? 0) + (health.get('sick') ?? 0)),
+      value: format.number(countNeedingCare(grove)),
       label: t('home.needCare'),
-      onPress: () =>
-        open('PalmList', { health: ['sick', 'watch'].find((state) => health.has(state)) }),
+      onPress: () => open('PalmList', { health: 'needCare' }),
     },
     area,
   ];

@@ -1,6 +1,7 @@
 import { NEW_EXPENSE } from '../../../domain/changes/booksChanges.js';
 import { expenseInputs } from '../../../domain/finance/inputs.js';
-import { isRecurring } from '../../../domain/finance/recurring.js';
+import { isRecurring, priceChangesOf } from '../../../domain/finance/recurring.js';
+import { toMinor } from '../../../domain/money.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import NumberField from '../../components/NumberField';
@@ -22,7 +23,7 @@ const EDIT_TITLES = { expense: 'finance.editExpense', asset: 'finance.editAsset'
 
 /** Adds an expense, asset or recurring cost, starting from any `preset` fields, or corrects one. */
 export default function ExpenseEditorScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const today = useToday();
   const { farmId, id, preset } = route.params;
   const { currency } = useFarm(farmId);
@@ -38,20 +39,23 @@ export default function ExpenseEditorScreen({ route }) {
       ...record,
       amount: String(record?.amount ?? ''),
     },
-    onSave: save,
+    onSave: (all, changed) =>
+      save(all, all.endsOn && !isRecurring(all) ? { ...changed, endsOn: null } : changed),
   });
 
   const kinds = [
     { value: false, label: t('finance.expense') },
     { value: true, label: t('finance.asset') },
   ];
-  const hasPast = record && isRecurring(record) && isRecurring(form.values);
+  const hasRecurred = record && (isRecurring(record) || priceChangesOf(record).length > 0);
+  const hasPast = hasRecurred && isRecurring(form.values);
   const edited =
     record && schema.isValidSync(form.values) && schema.cast(form.values, { stripUnknown: true });
   return (
     <FormScreen
       form={form}
       deletion={deletion}
+      recordName={record && format.money(toMinor(record.amount, currency), currency)}
       title={t((id ? EDIT_TITLES : ADD_TITLES)[form.values.isAsset ? 'asset' : 'expense'])}
     >
       <Card>

@@ -5,15 +5,17 @@ import Card from '../../components/Card';
 import DateField from '../../components/DateField';
 import FormScreen from '../../components/FormScreen';
 import NumberField from '../../components/NumberField';
+import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import PastChange from './PastChange';
 
 /** Gives the recurring cost `id` a new price, or corrects the one that applies `from` a day. */
 export default function PriceEditorScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { store } = useUser();
   const today = useToday();
   const { farmId, id, from } = route.params;
@@ -21,19 +23,33 @@ export default function PriceEditorScreen({ route }) {
   const { record: cost } = useRecordEditor(farmId, 'expenses', id);
 
   const deletion = from && setPrice(farmId, id, { from, amount: null });
+  const schema = priceInputs(cost, currency, from);
   const form = useForm({
-    schema: priceInputs(cost, currency),
+    schema,
     initialValues: {
       from: from ?? nextDueDay(cost, cost.date > today ? cost.date : today) ?? today,
       amount: String(cost.prices?.[from] ?? ''),
     },
-    onSave(price) {
+    async onSave(price) {
       const wasMoved = from && from !== price.from;
-      return store.write([...(wasMoved ? deletion : []), ...setPrice(farmId, id, price)]);
+      await store.write([...(wasMoved ? deletion : []), ...setPrice(farmId, id, price)]);
+      showToast(t('finance.saved'));
     },
   });
+
+  const price = schema.isValidSync(form.values) && schema.cast(form.values);
+  const prices = price && {
+    ...cost.prices,
+    ...(from && { [from]: null }),
+    [price.from]: price.amount,
+  };
   return (
-    <FormScreen form={form} deletion={deletion} title={t('finance.recurring.newPrice')}>
+    <FormScreen
+      form={form}
+      deletion={deletion}
+      recordName={from && format.shortDay(from)}
+      title={t('finance.recurring.newPrice')}
+    >
       <Card>
         <NumberField label={t('common.amount')} unit={currency} {...form.field('amount')} />
         <DateField
@@ -42,6 +58,7 @@ export default function PriceEditorScreen({ route }) {
           {...form.field('from')}
         />
       </Card>
+      {prices && <PastChange farmId={farmId} id={id} edited={{ prices }} />}
     </FormScreen>
   );
 }

@@ -35,6 +35,7 @@ export default function SaleEditorScreen({ route }) {
     <FormScreen
       form={form}
       deletion={deletion}
+      recordName={record && t('production.kg', { kg: record.kg })}
       title={t(id ? 'finance.editSale' : 'finance.addSale')}
     >
       <Card>

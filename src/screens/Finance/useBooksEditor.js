@@ -1,4 +1,4 @@
-import { isRecurring } from '../../../domain/finance/recurring.js';
+import { dueDays, isRecurring } from '../../../domain/finance/recurring.js';
 import { ALL_TIME, isInPeriod } from '../../../domain/periods.js';
 import { showToast } from '../../components/toast.js';
 import { useRecordEditor } from '../../hooks/useRecordEditor.js';
@@ -11,7 +11,9 @@ export function useBooksEditor(entity, { farmId, id, period = ALL_TIME }) {
 
   async function save(all, changed) {
     await editor.save(all, changed);
-    const shows = isRecurring(all) || isInPeriod(all.date, period);
+    const shows = isRecurring(all)
+      ? !dueDays(all, period).next().done
+      : isInPeriod(all.date, period);
     showToast(
       t(shows ? 'finance.saved' : 'finance.savedOutside', { day: format.shortDay(all.date) }),
     );

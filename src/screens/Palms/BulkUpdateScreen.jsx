@@ -27,7 +27,6 @@ const SUBJECT_ICONS = {
   health: 'heart',
   variety: 'palm',
   age: 'hourglass',
-
   notes: 'document-text',
   work: 'hammer',
 };
@@ -68,6 +67,7 @@ export default function BulkUpdateScreen({ route }) {
 
   const { count } = selectPalms(grove, form.values.selection);
   const clears = subject !== 'health' && form.values[subject]?.trim() === '';
+  const action = isWork ? 'bulk.logOn' : clears ? 'bulk.clearOn' : 'bulk.setOn';
   const subjects = Object.entries(SUBJECT_ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -78,7 +78,7 @@ export default function BulkUpdateScreen({ route }) {
       form={form}
       title={t('bulk.title')}
       saveLabel={
-        count > 0 ? t(clears ? 'bulk.clearOn' : 'bulk.applyTo', { count }) : t('bulk.apply')
+        count > 0 ? t(action, { count, field: t(`bulk.fields.${subject}`) }) : t('bulk.apply')
       }
     >
       <Card>

@@ -7,7 +7,7 @@ import Chips from '../../components/Chips';
 import Screen from '../../components/Screen';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { HEALTH_LOOKS } from './health.js';
+import { countNeedingCare, HEALTH_LOOKS, NEEDING_CARE } from './health.js';
 import PalmHits from './PalmHits';
 import { usePalmWords } from './usePalmWords.js';
 
@@ -16,14 +16,17 @@ export default function PalmListScreen({ navigation, route }) {
   const { varietyLabel } = usePalmWords();
   const { farmId } = route.params;
   const grove = useGrove(farmId);
-  const [variety, setVariety] = useState();
+  const [wantedVariety, setVariety] = useState();
+  const variety = varietiesOf(grove).find((row) => row.variety === wantedVariety)?.variety;
   const [health, setHealth] = useState(route.params.health);
 
   const hits = useMemo(
     () =>
       scanPalms(grove, {
         ...(variety !== undefined && { variety: isVariety(grove, variety) }),
-        ...(health && { health: (own) => own === health }),
+        ...(health && {
+          health: (own) => (health === 'needCare' ? NEEDING_CARE.includes(own) : own === health),
+        }),
       }),
     [grove, variety, health],
   );
@@ -38,6 +41,10 @@ export default function PalmListScreen({ navigation, route }) {
     icon: HEALTH_LOOKS[value].icon,
     label: counted(t(`palms.healths.${value}`), countByHealth(grove).get(value)),
   }));
+  const needCare = {
+    value: 'needCare',
+    label: counted(t('home.needCare'), countNeedingCare(grove)),
+  };
   const filters = (
     <>
       <Chips
@@ -48,7 +55,7 @@ export default function PalmListScreen({ navigation, route }) {
       />
       <Chips
         label={t('palms.health')}
-        options={[{ label: t('palms.anyHealth') }, ...healths]}
+        options={[{ label: t('palms.anyHealth') }, needCare, ...healths]}
         value={health}
         onChange={setHealth}
       />

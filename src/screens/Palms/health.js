@@ -1,3 +1,10 @@
+import { countByHealth } from '../../../domain/palms/grove.js';
+
+export const NEEDING_CARE = ['watch', 'sick'];
+
+export const countNeedingCare = (grove) =>
+  NEEDING_CARE.reduce((count, health) => count + (countByHealth(grove).get(health) ?? 0), 0);
+
 export const HEALTH_LOOKS = {
   healthy: { icon: 'heart', tone: 'good' },
   watch: { icon: 'eye', tone: 'warning' },

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { addPay, correctPay } from '../../../domain/changes/teamChanges.js';
-import { moneyInput } from '../../../domain/money.js';
+import { moneyInput, toMinor } from '../../../domain/money.js';
 import { PAY_FIELDS, PAY_KINDS } from '../../../domain/records/members.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
@@ -20,7 +20,7 @@ import { PAY_ICONS } from './kinds.js';
 const { kind, month } = PAY_FIELDS.fixed;
 
 export default function PayEditorScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { newId } = useServices();
   const { store } = useUser();
   const { memberId, id } = route.params;
@@ -56,7 +56,12 @@ export default function PayEditorScreen({ route }) {
     label: t(`pay.kinds.${value}`),
   }));
   return (
-    <FormScreen form={form} deletion={deletion} title={t(id ? 'pay.edit' : 'pay.add')}>
+    <FormScreen
+      form={form}
+      deletion={deletion}
+      recordName={record && format.money(toMinor(record.amount, currency), currency)}
+      title={t(id ? 'pay.edit' : 'pay.add')}
+    >
       <PersonBanner memberId={memberId} />
       <Card>
         <SegmentsField

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   correctHarvest,
   deleteHarvest,
@@ -12,9 +12,10 @@ import FormScreen from '../../components/FormScreen';
 import { clearToasts } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
+import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
-import { useGrove, useRecord } from '../../hooks/useUser.js';
+import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import HarvestFields from './HarvestFields';
 import SamePalms from './SamePalms';
@@ -30,8 +31,8 @@ export default function HarvestEditorScreen({ route }) {
   const today = useToday();
   const { farmId, palmId, id } = route.params;
   const grove = useGrove(farmId);
-  const record = useRecord(farmId, 'harvests', id);
-  const [harvest] = useState(() => record && findHarvest(record, palmId));
+  const record = useRecordAsOpened(farmId, 'harvests', id);
+  const harvest = useMemo(() => record && findHarvest(record, palmId), [record, palmId]);
 
   const form = useForm({
     schema: useMemo(() => harvestInputs(grove, today, harvest), [grove, today, harvest]),
@@ -61,6 +62,7 @@ export default function HarvestEditorScreen({ route }) {
     <FormScreen
       form={form}
       title={t(harvest ? 'production.correct' : 'production.log')}
+      recordName={harvest && t('production.kg', { kg: harvest.kg })}
       deletion={harvest && deleteHarvest(farmId, harvest)}
     >
       {!harvest && !palmId && <SamePalms farmId={farmId} setValue={form.setValue} />}

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { memoize } from '../../../domain/memoize.js';
+import { yearOf } from '../../../domain/periods.js';
+import { lastLogged } from '../../../domain/production/harvests.js';
 import { seasonsOf } from '../../../domain/production/seasons.js';
 import { newestFirst } from '../../../domain/records/sharedRecord.js';
 import Card from '../../components/Card';
@@ -15,9 +17,12 @@ const inOrder = memoize(newestFirst);
 export default function HarvestRecords({ farmId, header }) {
   const { t } = useWords();
   const all = useHarvests(farmId);
-  const [year, setYear] = useState();
+  const [filter, setFilter] = useState();
   const seasons = seasonsOf(all);
-  const chosen = seasons.find((season) => season.year === year);
+  const last = lastLogged(all);
+  const setYear = (year) => setFilter({ year, since: last.loggedAt });
+  const hidesNewHarvest = last?.loggedAt > filter?.since && yearOf(last.date) !== filter.year;
+  const chosen = seasons.find(({ year }) => year === filter?.year && !hidesNewHarvest);
 
   const years = seasons.map((season) => ({ value: season.year, label: String(season.year) }));
   const options = [{ label: t('common.periods.allTime') }, ...years.reverse()];

@@ -56,7 +56,12 @@ export default function TaskEditorScreen({ route }) {
   });
 
   return (
-    <FormScreen form={form} deletion={deletion} title={t(id ? 'tasks.edit' : 'tasks.add')}>
+    <FormScreen
+      form={form}
+      deletion={deletion}
+      recordName={record?.title}
+      title={t(id ? 'tasks.edit' : 'tasks.add')}
+    >
       <Card>
         <TextField multiline label={t('tasks.description')} {...form.field('title')} />
         <DateField label={t('tasks.due')} {...form.field('due')} />

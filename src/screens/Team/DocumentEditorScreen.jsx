@@ -22,7 +22,12 @@ export default function DocumentEditorScreen({ route }) {
   });
 
   return (
-    <FormScreen form={form} deletion={deletion} title={t(id ? 'documents.edit' : 'documents.add')}>
+    <FormScreen
+      form={form}
+      deletion={deletion}
+      recordName={record?.title}
+      title={t(id ? 'documents.edit' : 'documents.add')}
+    >
       <PersonBanner memberId={memberId} />
       <Card>
         <OpenPickerField

@@ -14,7 +14,7 @@ import { useWords } from '../../hooks/useWords.js';
 import PersonBanner from './PersonBanner';
 
 export default function LeaveEditorScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const today = useToday();
   const { memberId, id } = route.params;
   const others = useRecords(memberId, 'leave');
@@ -31,7 +31,12 @@ export default function LeaveEditorScreen({ route }) {
   const count = daysOfLeave(form.values);
   const types = LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }));
   return (
-    <FormScreen form={form} deletion={deletion} title={t(id ? 'leave.edit' : 'leave.add')}>
+    <FormScreen
+      form={form}
+      deletion={deletion}
+      recordName={record && format.period(record)}
+      title={t(id ? 'leave.edit' : 'leave.add')}
+    >
       <PersonBanner memberId={memberId} />
       <Card>
         <SegmentsField label={t('leave.type')} options={types} {...form.field('type')} />

@@ -12,8 +12,9 @@ import PickerField from '../../components/PickerField';
 import SegmentsField from '../../components/SegmentsField';
 import TextField from '../../components/TextField';
 import { useForm } from '../../hooks/useForm.js';
+import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useFarm, useRecord, useUser } from '../../hooks/useUser.js';
+import { useFarm, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { useCurrencyOptions } from '../Farms/useCurrencyOptions.js';
 import FarmsField from './FarmsField';
@@ -35,7 +36,7 @@ export default function PersonEditorScreen({ navigation, route }) {
   const { newId, country } = useServices();
   const { store } = useUser();
   const [memberId] = useState(() => route.params.memberId ?? newId());
-  const [member] = useState(useRecord(memberId, 'members', memberId));
+  const member = useRecordAsOpened(memberId, 'members', memberId);
   const farm = useFarm(route.params.farmId ?? member.farmIds[0]);
 
   const form = useForm({

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { object } from 'yup';
 import { correctWork, logWork } from '../../../domain/changes/workChanges.js';
 import { countPalmSet, intersectPalmSets, palmSetOf } from '../../../domain/palms/palmSet.js';
@@ -10,9 +9,10 @@ import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
+import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
-import { useRecord, useGrove } from '../../hooks/useUser.js';
+import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import PalmSelector from '../Palms/PalmSelector';
 import WorkFields from './WorkFields';
@@ -25,8 +25,7 @@ export default function WorkEditorScreen({ route }) {
   const today = useToday();
   const { farmId, palmId, entryId } = route.params;
   const grove = useGrove(farmId);
-  // The entry as it was opened: a correction is measured against what the user saw.
-  const [entry] = useState(useRecord(farmId, 'workEntries', entryId));
+  const entry = useRecordAsOpened(farmId, 'workEntries', entryId);
 
   function findReturning(selection) {
     const returning = intersectPalmSets(selectPalms(grove, selection).palms, entry?.detached ?? {});

@@ -26,13 +26,14 @@ export default function WorkLogScreen({ navigation, route }) {
   const palm = palmId && findPalm(grove, palmId);
   const records = useRecords(farmId, 'workEntries');
   const { open, sheet } = useWorkSheet(farmId, palm);
-  const [type, setType] = useState();
+  const [wantedType, setType] = useState();
   const [period, setPeriod] = useState(ALL_TIME);
 
   const log = useMemo(
     () => newestFirst(palmId ? recordsOnPalm(records, palmId) : records),
     [records, palmId],
   );
+  const type = typesUsed(log).find((used) => used === wantedType);
   const shown = log.filter(
     (entry) => (!type || entry.type === type) && isInPeriod(entry.date, period),
   );

@@ -1,3 +1,5 @@
+import { atFarmHome, deskWithFarm } from './user.js';
+
 /** The row, tile or line that holds all of these texts and can be tapped. */
 export const rowWith = (user, ...texts) =>
   texts.reduce((rows, hasText) => rows.filter({ hasText }), user.page.getByRole('button')).first();
@@ -6,4 +8,15 @@ export const rowWith = (user, ...texts) =>
 export async function saveForm(user, typed) {
   for (const [key, text] of Object.entries(typed)) await user.field(key).fill(text);
   await user.tap('common.save');
+}
+
+/** `prepare(farmId, desk)` gives the changes that are there already. */
+export async function atFinance(openPhone, prepare = () => []) {
+  const { desk, farmId } = await deskWithFarm();
+  await desk.write(await prepare(farmId, desk));
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  await user.untilSynced();
+  await user.text('finance.title').tap();
+  return Object.assign(user, { desk, farmId });
 }

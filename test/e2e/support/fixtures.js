@@ -7,7 +7,7 @@ export { admin } from '../../support/admin.js';
 
 export { latestCode, newAddress, newPhoneNumber } from '../../support/inbox.js';
 export { words } from '../../support/words.js';
-export { setAirplaneMode, signIn } from './phone.js';
+export { fillStorage, setAirplaneMode, signIn } from './phone.js';
 
 // The browser itself logs each request that fails, as they must when a test cuts the network.
 const isOurError = (message) =>

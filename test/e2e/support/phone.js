@@ -34,3 +34,15 @@ export async function setAirplaneMode(page, on) {
   await profile.setOffline(on);
   if (!on) await profile.unroute(`${appUrl}/**`, serveAsInstalled);
 }
+
+/** Makes every save fail for lack of room, and gives the function that makes room again. */
+export async function fillStorage(page) {
+  const makeRoom = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      throw new DOMException('No room.', 'QuotaExceededError');
+    };
+    return () => void Object.assign(Storage.prototype, { setItem });
+  });
+  return () => makeRoom.evaluate((run) => run());
+}

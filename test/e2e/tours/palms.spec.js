@@ -27,7 +27,7 @@ tour('palms and work', async ({ openPhone, language }) => {
   await user.tap('bulk.title');
   await user.field('selector.numbers').fill('1-20, 80-90');
   await user.radio('bulk.subjects.health').tap();
-  await user.tap('bulk.applyTo', { count: 25 });
+  await user.tap('bulk.setOn', { count: 25, field: user.t('bulk.fields.health') });
   await expect(page.getByRole('alert').first()).toBeInViewport();
   await inspect(page, 'bulk-update');
   await user.back();
