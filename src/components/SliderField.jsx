@@ -44,7 +44,7 @@ export default function SliderField({ label, valueText, hint, error, max, value,
           value={value}
           onValueChange={onChange}
           onSlidingStart={() => (valueAtTouch.current = value)}
-          onPointerCancel={Platform.select({ web: letGo })}
+          onPointerCancel={Platform.OS === 'web' ? letGo : undefined}
           minimumTrackTintColor={COLOR.frond}
           maximumTrackTintColor={COLOR.outline}
           thumbTintColor={COLOR.forest}
@@ -62,5 +62,5 @@ export default function SliderField({ label, valueText, hint, error, max, value,
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: TARGET },
+  slider: { flex: 1, height: TARGET, ...Platform.select({ web: { touchAction: 'pan-y' } }) },
 });
