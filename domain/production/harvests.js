@@ -42,8 +42,11 @@ export const harvestsOfPalm = (harvests, palmId) =>
 export const findHarvest = (record, palmId) =>
   palmId ? harvestsOfPalm(harvestsIn(record), palmId)[0] : harvestsIn(record)[0];
 
-export const lastLogged = (harvests) =>
-  harvests.reduce(
-    (last, harvest) => (last.loggedAt < harvest.loggedAt ? harvest : last),
-    harvests[0],
-  );
+/** Takes the records by id, tombstones and all. */
+export const lastLogged = memoize((collection) => {
+  let last;
+  collection.forEach((record) => {
+    if (!record.deleted && !(last?.loggedAt >= record.loggedAt)) last = record;
+  });
+  return last && harvestsIn(last)[0];
+});

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { memoize } from '../../../domain/memoize.js';
 import { yearOf } from '../../../domain/periods.js';
-import { lastLogged } from '../../../domain/production/harvests.js';
 import { seasonsOf } from '../../../domain/production/seasons.js';
 import { newestFirst } from '../../../domain/records/sharedRecord.js';
 import Card from '../../components/Card';
 import Chips from '../../components/Chips';
 import List from '../../components/List';
+import { useSelector } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import HarvestRow from './HarvestRow';
 import NoHarvests from './NoHarvests';
-import { harvestKey, useHarvests } from './useHarvests.js';
+import { harvestKey, selectLastLogged, useHarvests } from './useHarvests.js';
 
 const inOrder = memoize(newestFirst);
 
@@ -19,7 +19,7 @@ export default function HarvestRecords({ farmId, header }) {
   const all = useHarvests(farmId);
   const [filter, setFilter] = useState();
   const seasons = seasonsOf(all);
-  const last = lastLogged(all);
+  const last = useSelector(selectLastLogged, farmId);
   const setYear = (year) => setFilter({ year, since: last.loggedAt });
   const hidesNewHarvest = last?.loggedAt > filter?.since && yearOf(last.date) !== filter.year;
   const chosen = seasons.find(({ year }) => year === filter?.year && !hidesNewHarvest);

@@ -1,13 +1,14 @@
-import { lastLogged } from '../../../domain/production/harvests.js';
 import Card from '../../components/Card';
 import Section from '../../components/Section';
+import { useSelector } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import HarvestRow from './HarvestRow';
-import { useHarvests } from './useHarvests.js';
+import { selectLastLogged } from './useHarvests.js';
 
 export default function LastLogged({ farmId }) {
   const { t } = useWords();
-  const harvest = lastLogged(useHarvests(farmId));
+  const harvest = useSelector(selectLastLogged, farmId);
+  if (!harvest) return null;
   return (
     <Section title={t('production.lastLogged')}>
       <Card flush>

@@ -1,13 +1,11 @@
-import { useDeferredValue } from 'react';
-import { seasonsOf } from '../../../domain/production/seasons.js';
 import { kgOf } from '../../../domain/production/weights.js';
 import Tile from '../../components/Tile';
 import { useWords } from '../../hooks/useWords.js';
-import { useHarvests } from './useHarvests.js';
+import { useSeasons } from './useHarvests.js';
 
 export default function ProductionTile({ farmId, onOpen }) {
   const { t } = useWords();
-  const latest = seasonsOf(useDeferredValue(useHarvests(farmId))).at(-1);
+  const latest = useSeasons(farmId).at(-1);
   const fact = latest
     ? t('production.kgInYear', { kg: kgOf(latest.weight), year: String(latest.year) })
     : t('production.emptyTitle');

@@ -3,20 +3,19 @@ import { dayOf } from '../../../domain/days.js';
 import { countPalmSet } from '../../../domain/palms/palmSet.js';
 import { numbersOf } from '../../../domain/palms/numberRanges.js';
 import { selectionOf } from '../../../domain/palms/selection.js';
-import { lastLogged } from '../../../domain/production/harvests.js';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
 import { useToday } from '../../hooks/useToday.js';
 import { useGrove, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { selectHarvests } from './useHarvests.js';
+import { selectLastLogged } from './useHarvests.js';
 
 /** One picking is weighed grade by grade, so this fills in the palms and day of what was just logged. */
 export default memo(function SamePalms({ farmId, setValue }) {
   const { t, format } = useWords();
   const { store } = useUser();
   const [grove, today] = [useGrove(farmId), useToday()];
-  const [last] = useState(() => lastLogged(selectHarvests(store.getState(), farmId)));
+  const [last] = useState(() => selectLastLogged(store.getState(), farmId));
   if (!last || dayOf(last.loggedAt) !== today) return null;
 
   function fillIn() {
