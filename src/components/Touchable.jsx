@@ -1,9 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../constants/theme.js';
+import { pressOnLift } from './pressOnLift';
 import { noteTap } from './secondTap.js';
-
-// As on a phone, a tap in a browser leaves the keyboard and its field as they are.
-const keepFocus = (event) => event.preventDefault();
 
 /** Anything that can be tapped: big enough for a thumb, and fading while pressed. */
 export default function Touchable({ role = 'button', label, disabled, style, ...rest }) {
@@ -12,8 +10,8 @@ export default function Touchable({ role = 'button', label, disabled, style, ...
       role={role}
       aria-label={label}
       disabled={disabled}
-      onMouseDown={keepFocus}
       onPressIn={noteTap}
+      onPressOut={pressOnLift(rest.onPress)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,0 +1,2 @@
+/** A phone's own Pressable does. */
+export const pressOnLift = () => undefined;
