@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { closeScreen } from '../hooks/screenInSight';
 import { useAction } from '../hooks/useAction.js';
 import { useLock } from '../hooks/useBarrier.js';
 import { FaultyFields, useFaultyFields } from '../hooks/useFaultyFields.js';
@@ -42,7 +43,8 @@ export default function FormScreen({
     const isStillOpen = guard.current && navigation.isFocused();
     if (!succeeded || !isStillOpen) return;
     guard.current.standDown();
-    (onSaved ?? navigation.goBack)();
+    if (onSaved) onSaved();
+    else closeScreen(navigation);
   }
 
   const footer = (

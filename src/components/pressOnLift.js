@@ -1,2 +1,2 @@
-/** A phone's own Pressable does. */
+/** On a phone, Pressable already presses as the finger lifts. */
 export const pressOnLift = () => undefined;

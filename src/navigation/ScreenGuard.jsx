@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { guardLastTap } from '../components/secondTap.js';
 import { showToast } from '../components/toast.js';
+import { useIsInSight } from '../hooks/screenInSight';
 import { useSelector, useUser } from '../hooks/useUser.js';
 import { useWords } from '../hooks/useWords.js';
 import FaultScreen from '../screens/Start/FaultScreen';
@@ -33,9 +34,10 @@ export default function ScreenGuard({ route, navigation, children }) {
     if (farmIsGone) returnToFarms();
   }, [farmIsGone, isFocused]);
 
+  const isInSight = useIsInSight();
   useLayoutEffect(() => {
-    if (isFocused) guardLastTap();
-  }, [isFocused]);
+    if (isInSight) guardLastTap();
+  }, [isInSight]);
 
   const renderFault = ({ resetErrorBoundary }) => (
     <FaultScreen
@@ -46,7 +48,7 @@ export default function ScreenGuard({ route, navigation, children }) {
   return (
     <ErrorBoundary fallbackRender={renderFault} resetKeys={[route.params]}>
       {!farmIsGone && !personIsGone && (
-        <ScreenRecords isFocused={isFocused}>{children}</ScreenRecords>
+        <ScreenRecords isInSight={isInSight}>{children}</ScreenRecords>
       )}
     </ErrorBoundary>
   );

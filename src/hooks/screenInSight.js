@@ -1,0 +1,3 @@
+export { useIsFocused as useIsInSight } from '@react-navigation/native';
+
+export const closeScreen = (navigation) => navigation.goBack();
