@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Pill from '../../components/Pill';
 import Touchable from '../../components/Touchable';
@@ -14,7 +14,7 @@ export default function SyncBadge() {
   const [open, setOpen] = useState(false);
   const { key, count, icon, tone } = badgeFor({
     refused: useSelector(countRefused),
-    pending: useDeferredValue(useSelector(countPending)),
+    pending: useSelector(countPending),
     problem: useSyncStatus('problem'),
     hasSynced: useHasSynced(),
   });
