@@ -47,6 +47,8 @@ export function useForm({ schema, initialValues, onSave }) {
   );
   return {
     values,
+    /** What would be saved, unless a value is wrong. */
+    clean: checked.clean,
     setValue: setFieldValue,
     /** Props for the control that edits one value. The function stays the same through a save. */
     field,

@@ -28,9 +28,8 @@ export default function ExpenseEditorScreen({ route }) {
   const { farmId, id, preset } = route.params;
   const { currency } = useFarm(farmId);
   const { record, save, deletion } = useBooksEditor('expenses', route.params);
-  const schema = expenseInputs(currency, today);
   const form = useForm({
-    schema,
+    schema: expenseInputs(currency, today),
     initialValues: {
       ...NEW_EXPENSE,
       category: '',
@@ -49,8 +48,6 @@ export default function ExpenseEditorScreen({ route }) {
   ];
   const hasRecurred = record && (isRecurring(record) || priceChangesOf(record).length > 0);
   const hasPast = hasRecurred && isRecurring(form.values);
-  const edited =
-    record && schema.isValidSync(form.values) && schema.cast(form.values, { stripUnknown: true });
   return (
     <FormScreen
       form={form}
@@ -74,7 +71,7 @@ export default function ExpenseEditorScreen({ route }) {
         />
         {hasPast && <PriceChanges farmId={farmId} id={id} currency={currency} />}
       </Card>
-      {edited && <PastChange farmId={farmId} id={id} edited={edited} />}
+      {record && form.clean && <PastChange farmId={farmId} id={id} edited={form.clean} />}
       <ScheduleFields form={form} canStop={hasPast} />
       <Card>
         <PhotoField label={t('finance.receipt')} {...form.field('receiptPath')} />

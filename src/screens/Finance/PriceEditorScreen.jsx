@@ -23,9 +23,8 @@ export default function PriceEditorScreen({ route }) {
   const { record: cost } = useRecordEditor(farmId, 'expenses', id);
 
   const deletion = from && setPrice(farmId, id, { from, amount: null });
-  const schema = priceInputs(cost, currency, from);
   const form = useForm({
-    schema,
+    schema: priceInputs(cost, currency, from),
     initialValues: {
       from: from ?? nextDueDay(cost, cost.date > today ? cost.date : today) ?? today,
       amount: String(cost.prices?.[from] ?? ''),
@@ -37,11 +36,10 @@ export default function PriceEditorScreen({ route }) {
     },
   });
 
-  const price = schema.isValidSync(form.values) && schema.cast(form.values);
-  const prices = price && {
+  const prices = form.clean && {
     ...cost.prices,
     ...(from && { [from]: null }),
-    [price.from]: price.amount,
+    [form.clean.from]: form.clean.amount,
   };
   return (
     <FormScreen
