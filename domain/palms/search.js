@@ -49,7 +49,7 @@ function combine(parts) {
  */
 export function searchPalms(grove, query, labels) {
   // A range that is still being typed, such as "12-", finds its start.
-  const typed = toPlainText(query).replace(/[\s\p{P}]+$/u, '');
+  const typed = toPlainText(query).replace(/(?<![\s\p{P}])[\s\p{P}]+$/u, '');
   const whole = testsFor(grove, typed, labels);
   const parts = whole
     ? [whole]
