@@ -11,6 +11,15 @@ async function openEntry(user, number) {
   await user.text('work.types.pruning').tap();
 }
 
+async function atEntryOnFivePalms(openPhone, number) {
+  const { desk, farmId } = await deskWithFarm();
+  const id = await logOn(desk, farmId, '1-5');
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  await openEntry(user, number);
+  return { desk, farmId, id, user };
+}
+
 test('check 5: "this palm only" leaves the entry on the other four', async ({ openPhone }) => {
   const user = await atFarmHome(openPhone, (await deskWithFarm()).desk);
   await openPalm(user, 2);
@@ -69,11 +78,7 @@ test('check 5: two phones each remove a palm offline, and both removals hold', a
 test('Undo brings back a deletion from all palms, which otherwise uploads after 10 s', async ({
   openPhone,
 }) => {
-  const { desk, farmId } = await deskWithFarm();
-  await logOn(desk, farmId, '1-5');
-  await desk.sync();
-  const user = await atFarmHome(openPhone, desk);
-  await openEntry(user, 1);
+  const { desk, farmId, user } = await atEntryOnFivePalms(openPhone, 1);
   await user.text('work.scope.allPalms', { count: 5 }).tap();
   await user.tap('work.delete.allPalms', { count: 5 });
   await user.back();
@@ -93,11 +98,7 @@ test('Undo brings back a deletion from all palms, which otherwise uploads after 
 test('an open sheet follows sync, and closes with the reason when its entry goes', async ({
   openPhone,
 }) => {
-  const { desk, farmId } = await deskWithFarm();
-  const id = await logOn(desk, farmId, '1-5');
-  await desk.sync();
-  const user = await atFarmHome(openPhone, desk);
-  await openEntry(user, 2);
+  const { desk, farmId, id, user } = await atEntryOnFivePalms(openPhone, 2);
   await user.sees('work.scope.allPalms', { count: 5 });
 
   await deleteFrom(desk, farmId, id, '1, 3-5');
@@ -112,11 +113,7 @@ test('an open sheet follows sync, and closes with the reason when its entry goes
 test('an offline correction of an entry that was deleted elsewhere is explained', async ({
   openPhone,
 }) => {
-  const { desk, farmId } = await deskWithFarm();
-  const id = await logOn(desk, farmId, '1-5');
-  await desk.sync();
-  const user = await atFarmHome(openPhone, desk);
-  await openEntry(user, 2);
+  const { desk, farmId, id, user } = await atEntryOnFivePalms(openPhone, 2);
   await setAirplaneMode(user.page, true);
   await user.tap('work.correct');
   await user.field('common.note').fill('Dry fronds only');
