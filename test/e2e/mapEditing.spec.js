@@ -193,3 +193,13 @@ test('a block is deleted after a restart, when Undo no longer reaches it', async
   await user.tap('map.grid.deleteBlock');
   await expect(user.button('map.saveChanges')).toBeDisabled();
 });
+
+test('a drag straight after a tap pans the map, and does not zoom it', async ({ map, farm }) => {
+  await farm.openGenerated();
+  await map.step('palms');
+  await colourOf(map, placeOf(1)).toBe(MAP_COLOR.palm);
+  await map.tap([0, 36]);
+  await map.drag([0, 36], [12, 24], {
+    beforeLift: () => colourOf(map, [-24, 8]).toBe(MAP_COLOR.palm),
+  });
+});

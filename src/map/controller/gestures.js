@@ -45,9 +45,16 @@ export function watchGestures(map, { onTap, grabAt }) {
     if (isLifted) grab.cancel();
   }
 
+  // The map takes a drag soon after a tap for a zoom, but here that tap has already had its effect.
+  function forgetLastTap() {
+    map.touchZoomRotate.disable();
+    map.touchZoomRotate.enable();
+  }
+
   surface.addEventListener('pointerdown', (event) => {
     abandon();
     if (!event.isPrimary || event.button !== 0) return;
+    forgetLastTap();
     // A touch that only stops a gliding map means nothing more.
     if (map.isMoving()) return;
 
