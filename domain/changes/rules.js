@@ -2,6 +2,7 @@ import { string } from 'yup';
 import { holderOf } from '../feeds.js';
 import { MAX_CHANGE_CHARACTERS } from '../limits.js';
 import { ENTITIES } from '../records/entities.js';
+import { isLive } from '../records/plainRecord.js';
 import { exactly, passes } from '../schemas.js';
 
 // A change is `{ feedId, entity, op, id, … }` and touches one record. The phone and the server both
@@ -52,7 +53,7 @@ export const mayMakeChange = (author, change, record) =>
  * creates. Stamps order the edits to a field; a phone keeps none, so there the newest edit shows.
  */
 export function applyChange(record, change, { author, stamp = '' }) {
-  const applies = change.op === 'create' ? !record : record && !record.deleted;
+  const applies = change.op === 'create' ? !record : isLive(record);
   if (!applies) return record;
   return ENTITIES[change.entity].operations[change.op].apply(record, change, { author, stamp });
 }

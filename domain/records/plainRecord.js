@@ -2,6 +2,8 @@ import { exactly, idSchema } from '../schemas.js';
 
 export const tombstoneOf = ({ id }) => ({ id, deleted: true });
 
+export const isLive = (record) => Boolean(record) && !record.deleted;
+
 /** Last write wins, field by field. */
 export function mergeFields(record, { fields }, { stamp }) {
   const merged = { ...record, stamps: { ...record.stamps } };

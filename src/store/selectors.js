@@ -1,13 +1,12 @@
 import { farmFeed, userFeed } from '../../domain/feeds.js';
 import { memoize } from '../../domain/memoize.js';
+import { isLive } from '../../domain/records/plainRecord.js';
 import { isRefused, refusalOf } from './outbox.js';
 
 const NO_RECORDS = new Map();
 
 /** A collection's records, less its tombstones. */
-export const listRecords = memoize((collection) =>
-  [...collection.values()].filter((record) => !record.deleted),
-);
+export const listRecords = memoize((collection) => [...collection.values()].filter(isLive));
 
 export const recordsIn = (feed, entity) => listRecords(feed[entity] ?? NO_RECORDS);
 
@@ -16,7 +15,7 @@ export const selectCollection = (state, feedId, entity) =>
 
 export function selectRecord(state, feedId, entity, id) {
   const record = selectCollection(state, feedId, entity).get(id);
-  return record?.deleted ? undefined : record;
+  return isLive(record) ? record : undefined;
 }
 
 const farmsIn = memoize((feeds) =>

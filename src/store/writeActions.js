@@ -1,5 +1,6 @@
 import { isValidChange, mayMakeChange } from '../../domain/changes/rules.js';
 import { MAX_WRITE_CHARACTERS } from '../../domain/limits.js';
+import { isLive } from '../../domain/records/plainRecord.js';
 import { Refusal } from '../../domain/refusal.js';
 import { endsAccess } from '../../domain/subscription.js';
 import { barrierTo } from './barrier.js';
@@ -18,7 +19,7 @@ function check(state, changes, now) {
   for (const change of changes) {
     if (!isValidChange(change)) throw new Refusal('invalid');
     const record = recordFor(feeds, change);
-    if (change.op !== 'create' && (!record || record.deleted)) throw new Refusal('missing');
+    if (change.op !== 'create' && !isLive(record)) throw new Refusal('missing');
     if (!mayMakeChange(account, change, record)) throw new Refusal('notAllowed');
   }
 }

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { farmFeed } from '../../../domain/feeds.js';
+import { isLive } from '../../../domain/records/plainRecord.js';
 import { newestFirst, recordsOnPalm } from '../../../domain/records/sharedRecord.js';
 import { useSelector } from '../../hooks/useUser.js';
 import { listRecords, selectCollection } from '../../store/selectors.js';
@@ -15,6 +16,6 @@ export function useLatestWork(farmId, palmId, most) {
   const current = found
     .slice(0, most)
     .map(({ id }) => log.get(id))
-    .filter((entry) => entry && !entry.deleted);
+    .filter(isLive);
   return { latest: recordsOnPalm(current, palmId), count: found.length };
 }
