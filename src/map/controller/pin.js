@@ -5,7 +5,8 @@ import { SHADOW } from '../../constants/theme.js';
 import { createMarker, disc, part } from './elements.js';
 import { createLoupe, LOUPE_SIZE } from './loupe.js';
 
-const NUMBER_RISE = 38;
+// Over the palm's own small number, so that it hides no neighbour's.
+const NUMBER_DROP = 25;
 const ABOVE_THUMB = 80;
 const SPRING_MS = 200;
 
@@ -29,7 +30,7 @@ export function createPin(gl, map) {
     cancelAnimationFrame(frame);
     raised.hidden = !isHeld;
     badge.textContent = palm.number;
-    badge.style.top = `${-(isHeld ? ABOVE_THUMB + LOUPE_SIZE / 2 + 8 : NUMBER_RISE)}px`;
+    badge.style.top = `${isHeld ? -(ABOVE_THUMB + LOUPE_SIZE / 2 + 8) : NUMBER_DROP}px`;
     marker.show(palm, palm.number);
   }
 
