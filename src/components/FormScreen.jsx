@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { closeScreen } from '../hooks/screenInSight';
 import { useAction } from '../hooks/useAction.js';
 import { useLock } from '../hooks/useBarrier.js';
@@ -36,6 +36,11 @@ export default function FormScreen({
   );
   const { pageRef, faulty } = useFaultyFields(form.refusals);
   const guard = useRef(null);
+
+  // The message takes its room from the foot of the page, where Delete is.
+  useEffect(() => {
+    if (deleting.error) pageRef.current.scrollToEnd({ animated: false });
+  }, [deleting.error, pageRef]);
 
   async function finishWith(action) {
     deleting.reset();

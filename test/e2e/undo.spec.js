@@ -50,6 +50,7 @@ test("a failed Delete's message gives way to the next, and its toast names the r
   const makeRoom = await fillStorage(user.page);
   await user.tap('common.delete');
   await user.sees('problems.storageFull');
+  await expect(user.button('common.delete')).toBeInViewport({ ratio: 1 });
   await makeRoom();
   await saveForm(user, { 'production.weight': '' });
   await user.sees('problems.checkFields');
