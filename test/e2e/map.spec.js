@@ -5,7 +5,7 @@ import { expect, signIn, words } from './support/fixtures.js';
 import { centredBox } from './support/map.js';
 import { colourOf, expectAt, FARM, placeOf, test, upTo } from './support/mapFixtures.js';
 import { openApp } from './support/phone.js';
-import { coloursIn, stroke } from './support/touch.js';
+import { coloursIn } from './support/touch.js';
 import { userOf } from './support/user.js';
 
 const t = words('en');
@@ -54,11 +54,7 @@ test('corners are dragged, undone and redone, and a pan or pinch adds none', asy
   await expect(page.getByText('1.92')).toBeVisible();
 
   await map.drag([-10, 0], [10, 5]);
-  const [x, y] = await map.pointAt([0, 0]);
-  await stroke(
-    page,
-    [-1, 1].map((side) => [20, 70].map((apart) => [x + side * apart, y])),
-  );
+  await map.pinch(20, 70);
   await map.button('map.redo').tap();
   await expect(page.getByText('3.84')).toBeVisible();
 });

@@ -194,7 +194,10 @@ test('a block is deleted after a restart, when Undo no longer reaches it', async
   await expect(user.button('map.saveChanges')).toBeDisabled();
 });
 
-test('a drag straight after a tap pans the map, and does not zoom it', async ({ map, farm }) => {
+test('a drag pans the map even straight after a tap, and a pinch zooms it', async ({
+  map,
+  farm,
+}) => {
   await farm.openGenerated();
   await map.step('palms');
   await colourOf(map, placeOf(1)).toBe(MAP_COLOR.palm);
@@ -202,4 +205,11 @@ test('a drag straight after a tap pans the map, and does not zoom it', async ({ 
   await map.drag([0, 36], [12, 24], {
     beforeLift: () => colourOf(map, [-24, 8]).toBe(MAP_COLOR.palm),
   });
+
+  await map.tap([8, 0]);
+  const [x] = await map.pointAt([0, 0]);
+  const offset = async () => (await map.pin(15).boundingBox()).x - x;
+  const before = await offset();
+  await map.pinch(50, 150);
+  await expect.poll(offset).toBeGreaterThan(2 * before);
 });

@@ -67,6 +67,15 @@ export function mapOn(
     drag: async (from, to, options) =>
       stroke(page, [[await pointAt(from), await pointAt(to)]], options),
 
+    /** Moves two fingers, each `from` so many points off the middle `to` so many. */
+    async pinch(from, to) {
+      const [x, y] = await pointAt([0, 0]);
+      await stroke(
+        page,
+        [-1, 1].map((side) => [from, to].map((apart) => [x + side * apart, y])),
+      );
+    },
+
     /** Drags the lever's knob about a pivot, between two angles in degrees anticlockwise from east. */
     turn([east, north], ...degrees) {
       const armM = ARM * metresPerPoint(zoom, centre.lat);

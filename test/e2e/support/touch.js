@@ -2,7 +2,8 @@ import { between } from '../../../domain/geometry/planar.js';
 
 const STEPS = 8;
 // A finger that lifts while moving starts a fling, and Chromium swallows the tap that ends one.
-const REST_MS = 150;
+// The map glides on after any movement in the last 160 ms.
+const REST_MS = 250;
 
 /** Moves fingers together, each along a `[from, to]` of screen points, once `holdUntil` is over. */
 export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
