@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures.js';
-import { stroke } from './support/touch.js';
+import { stroke, touchSender } from './support/touch.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
+
+const ON_A_ROW = [180, 600];
 
 async function atPalmList(openPhone) {
   const user = await atFarmHome(openPhone, (await deskWithFarm(200)).desk);
@@ -9,24 +11,31 @@ async function atPalmList(openPhone) {
   return user;
 }
 
-test('a finger that slides, scrolls or stops a scroll presses nothing', async ({ openPhone }) => {
+test('a finger that slides or scrolls presses nothing', async ({ openPhone }) => {
   const user = await atPalmList(openPhone);
-  const start = [180, 600];
-  await stroke(user.page, [[start, [300, 600]]]);
-  await stroke(user.page, [[start, [180, 560]]]);
-
-  const session = await user.page.context().newCDPSession(user.page);
-  const touch = (type, ...heights) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: heights.map((y) => ({ x: 180, y })),
-    });
-  await touch('touchStart', 700);
-  for (let y = 600; y >= 100; y -= 100) await touch('touchMove', y);
-  await touch('touchEnd');
-  await touch('touchStart', 400);
-  await touch('touchEnd');
+  await stroke(user.page, [[ON_A_ROW, [300, 600]]]);
+  await stroke(user.page, [[ON_A_ROW, [180, 560]]]);
   await expect(user.heading('palms.title')).toBeVisible();
+});
+
+test('a touch that lands during a scroll is left to the browser, and a later one presses', async ({
+  openPhone,
+}) => {
+  const user = await atPalmList(openPhone);
+  const { page } = user;
+  // Whether the browser goes on to click depends on the machine's speed, so no click gets through.
+  await page.evaluate(() => addEventListener('click', (event) => event.stopPropagation(), true));
+
+  const duringScroll = Date.now();
+  await stroke(page, [[ON_A_ROW, [180, 300]]]);
+  const { x, y } = await user.text('palms.numbered', { number: 7 }).boundingBox();
+  const send = await touchSender(page);
+  await send('touchStart', [[x, y]], duringScroll);
+  await send('touchEnd', [], duringScroll);
+  await expect(user.heading('palms.title')).toBeVisible();
+
+  await user.text('palms.numbered', { number: 8 }).tap();
+  await expect(user.heading('palms.numbered', { number: 8 })).toBeVisible();
 });
 
 test('a finger, a mouse and a key each press a button once', async ({ openPhone }) => {

@@ -5,14 +5,20 @@ const STEPS = 8;
 // The map glides on after any movement in the last 160 ms.
 const REST_MS = 250;
 
-/** Moves fingers together, each along a `[from, to]` of screen points, once `holdUntil` is over. */
-export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
+/** Gives `send(type, points, time)`, which plays one raw touch event on the page. */
+export async function touchSender(page) {
   const session = await page.context().newCDPSession(page);
-  const send = (type, points) =>
+  return (type, points, time) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map(([x, y], id) => ({ x, y, id })),
+      timestamp: time && time / 1000,
     });
+}
+
+/** Moves fingers together, each along a `[from, to]` of screen points, once `holdUntil` is over. */
+export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
+  const send = await touchSender(page);
   const partWay = (share) => fingers.map(([from, to]) => between(from, to, share));
 
   await send('touchStart', partWay(0));
@@ -21,7 +27,6 @@ export async function stroke(page, fingers, { holdUntil, beforeLift } = {}) {
   await page.waitForTimeout(REST_MS);
   await beforeLift?.();
   await send('touchEnd', []);
-  await session.detach();
 }
 
 /** The colours of the pixels in a box of the screen, as #rrggbb. */
