@@ -29,7 +29,9 @@ function castTypedNumber(_cast, typed) {
 
 function whyNotANumber({ originalValue }) {
   const [small, large] = readingsOf(originalValue).map(String);
-  return large ? { code: 'numberAmbiguous', small, large } : { code: 'numberUnreadable' };
+  if (large) return { code: 'numberAmbiguous', small, large };
+  const hasUnit = /\p{Nd}/u.test(originalValue) && /[\p{L}\p{Sc}]/u.test(originalValue);
+  return { code: hasUnit ? 'numberWithUnit' : 'numberUnreadable' };
 }
 
 export const ID_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
