@@ -7,7 +7,7 @@ let lastTap = { time: 0 };
 export const useGuardedTap = create(() => ({ tap: null }));
 
 export function noteTap({ nativeEvent }) {
-  lastTap = { y: nativeEvent.pageY, time: Date.now() };
+  lastTap = { x: nativeEvent.pageX, y: nativeEvent.pageY, time: Date.now() };
 }
 
 /** For when a tap has put something new under the finger, which a second tap must not press. */

@@ -48,9 +48,9 @@ export default function AppFrame({ children }) {
             <Mirrored>
               {children}
               <ToastHost />
-              <SecondTapGuard />
             </Mirrored>
           </View>
+          <SecondTapGuard />
         </WordsContext>
       )}
     </SafeAreaProvider>
@@ -58,6 +58,6 @@ export default function AppFrame({ children }) {
 }
 
 const styles = StyleSheet.create({
-  window: { alignItems: 'center', backgroundColor: COLOR.forest },
+  window: { alignItems: 'center', backgroundColor: COLOR.forest, overflow: 'hidden' },
   phone: { flex: 1, width: '100%', maxWidth: PHONE_WIDTH, overflow: 'hidden' },
 });

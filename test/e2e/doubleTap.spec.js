@@ -3,7 +3,7 @@ import { dayOf } from '../../domain/days.js';
 import { newId } from '../support/headlessPhone.js';
 import { logOn } from '../support/work.js';
 import { expect, test } from './support/fixtures.js';
-import { doubleTap } from './support/palms.js';
+import { doubleTap, openPalm } from './support/palms.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
 
 async function onBusyFarm(openPhone) {
@@ -53,4 +53,18 @@ test("a double tap on a sale does not reach its editor's Delete", async ({ openP
   for (let taps = 0; taps < 2; taps += 1)
     await user.page.touchscreen.tap(x + width / 2, y + height / 2);
   await expect(user.heading('finance.editSale')).toBeVisible();
+});
+
+test('a quick tap on another button is no double tap: Next works straight after Save', async ({
+  openPhone,
+}) => {
+  const user = await onBusyFarm(openPhone);
+  await openPalm(user, 10);
+  const { x, y, width, height } = await user.button('palms.next').boundingBox();
+  await user.tap('work.log');
+  await user.picker('work.type').selectOption('pollination');
+  await user.tap('common.save');
+  await user.button('common.save').waitFor({ state: 'hidden' });
+  await user.page.touchscreen.tap(x + width / 2, y + height / 2);
+  await expect(user.heading('palms.numbered', { number: 11 })).toBeVisible();
 });
