@@ -10,6 +10,7 @@ import Button from './Button';
 import FooterBanner from './FooterBanner';
 import Page from './Page';
 import Screen from './Screen';
+import { setOffersAside } from './toast.js';
 import UnsavedGuard from './UnsavedGuard';
 
 /**
@@ -36,6 +37,9 @@ export default function FormScreen({
   );
   const { pageRef, faulty } = useFaultyFields(form.refusals);
   const guard = useRef(null);
+
+  // An earlier Undo would cover the fields, and could change the record under them.
+  useEffect(() => setOffersAside(), []);
 
   // The message takes its room from the foot of the page, where Delete is.
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useToasts } from './toast.js';
+import { selectShown, useToasts } from './toast.js';
 import Toasts from './Toasts';
 
 const ABOVE_PINNED_BUTTON = 88;
@@ -14,7 +14,7 @@ export default function ToastHost() {
   const bottomOffset = useSafeAreaInsets().bottom + ABOVE_PINNED_BUTTON + lift;
   // What a toast reports is drawn first.
   const shown = useDeferredValue(
-    useToasts(({ toasts, sheets }) => toasts.length > 0 && sheets === 0),
+    useToasts((state) => selectShown(state).length > 0 && state.sheets === 0),
   );
   useEffect(() => (shown ? Toast.show({ bottomOffset }) : Toast.hide()), [shown, bottomOffset]);
   return (

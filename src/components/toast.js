@@ -3,60 +3,53 @@ import { guardLastTap } from './secondTap.js';
 
 const NOTICE_MS = 4000;
 const UNDO_MS = 10_000;
-const MOST_OFFERS = 3;
 
-/** The toasts on show, oldest first, how far they are lifted, and how many sheets are open. */
-export const useToasts = create(() => ({ toasts: [], lift: 0, sheets: 0 }));
+/** The live toasts, oldest first; those set `aside`; how far they are lifted; and how many sheets are open. */
+export const useToasts = create(() => ({ toasts: [], aside: [], lift: 0, sheets: 0 }));
 
-const showing = () => useToasts.getState().toasts;
+export const selectShown = ({ toasts, aside }) => toasts.filter((toast) => !aside.includes(toast));
+
+const live = () => useToasts.getState().toasts;
 
 function end(toast) {
   clearTimeout(toast.timer);
-  useToasts.setState({ toasts: showing().filter((other) => other !== toast) });
+  useToasts.setState({ toasts: live().filter((other) => other !== toast) });
   toast.onEnd?.();
 }
 
-function add(toast, lifeMs, replaced) {
-  replaced.forEach(end);
+function add(toast, lifeMs, replaces) {
+  live().filter(replaces).forEach(end);
   toast.timer = setTimeout(end, lifeMs, toast);
-  useToasts.setState({ toasts: [...showing(), toast] });
+  useToasts.setState({ toasts: [...live(), toast] });
 }
 
 /** A passing word on what just happened. */
 export function showToast(message, icon = 'checkmark-circle') {
-  add(
-    { message, icon },
-    NOTICE_MS,
-    showing().filter((toast) => !toast.undo),
-  );
+  add({ message, icon }, NOTICE_MS, (earlier) => !earlier.undo);
 }
 
-/**
- * Offers Undo for 10 s. One with an `onEnd` becomes final when it ends, so it outlasts the next few
- * offers; any other gives way to the next.
- */
-export function offerUndo({ onUndo, lifeMs = UNDO_MS, ...offer }) {
+/** Offers Undo for 10 s, beside any earlier toast but those that it `replaces`. */
+export function offerUndo({ onUndo, lifeMs = UNDO_MS, replaces = () => false, ...offer }) {
   offer.undo = () => {
-    if (!showing().includes(offer)) return;
+    if (!live().includes(offer)) return;
     onUndo();
     end(offer);
     guardLastTap();
   };
-  const offers = showing().filter((toast) => toast.undo);
-  const kept = offers.filter((toast) => toast.onEnd).slice(1 - MOST_OFFERS);
-  add(
-    offer,
-    lifeMs,
-    offers.filter((toast) => !kept.includes(toast)),
-  );
+  add(offer, lifeMs, replaces);
 }
 
-export const clearToasts = () => showing().forEach(end);
+export const clearToasts = () => live().forEach(end);
 
-export const endOffersOn = (recordId) =>
-  showing()
-    .filter(({ editedIds }) => editedIds?.includes(recordId))
-    .forEach(end);
+/** Hides the offers made so far, whose time runs on. Gives its undoing. */
+export function setOffersAside() {
+  const offers = selectShown(useToasts.getState()).filter((toast) => toast.undo);
+  useToasts.setState(({ aside }) => ({ aside: [...aside, ...offers] }));
+  return () =>
+    useToasts.setState(({ aside }) => ({
+      aside: aside.filter((toast) => !offers.includes(toast)),
+    }));
+}
 
 export const liftToasts = (lift) => useToasts.setState({ lift });
 

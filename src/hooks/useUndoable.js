@@ -4,8 +4,16 @@ import { useWords } from './useWords.js';
 
 const TIME_TO_MAKE_ROOM_MS = 120_000;
 
-const editedBy = (changes) =>
-  changes.filter(({ op }) => !['delete', 'detach'].includes(op)).map(({ id }) => id);
+const isDeletion = ({ op }) => ['delete', 'detach'].includes(op);
+
+/** Deletions can be taken back in any order. Any other change builds on the record as it stands. */
+function buildsOn(changes, earlier = []) {
+  const ids = new Set(changes.map(({ id }) => id));
+  return earlier.some(({ id }) => ids.has(id)) && ![...changes, ...earlier].every(isDeletion);
+}
+
+const offerUndoOf = (changes, offer) =>
+  offerUndo({ ...offer, changes, replaces: (earlier) => buildsOn(changes, earlier.changes) });
 
 /** Writes that offer Undo. The offer outlives the screen that made it. */
 export function useUndoable() {
@@ -29,9 +37,8 @@ export function useUndoable() {
     async writeHeld(changes, message) {
       const writeId = await store.write(changes, { hold: true });
       if (!writeId) return;
-      offerUndo({
+      offerUndoOf(changes, {
         message,
-        editedIds: editedBy(changes),
         onUndo: () => undoBy(() => store.withdraw(writeId)),
         // A store that was closed by signing out holds nothing back.
         onEnd: () => store.release(writeId).catch(() => {}),
@@ -41,9 +48,8 @@ export function useUndoable() {
     /** For edits, which upload at once: Undo is another write. */
     async writeReversible({ changes, undo }, message, onUndone) {
       await store.write(changes, { undo });
-      offerUndo({
+      offerUndoOf(changes, {
         message,
-        editedIds: editedBy(changes),
         onUndo: () => undoBy(() => store.write(undo).then(onUndone)),
       });
     },

@@ -1,4 +1,5 @@
 import { harvestsOn } from '../support/harvests.js';
+import { logOn, workLogOf } from '../support/work.js';
 import { rowWith, saveForm } from './support/books.js';
 import { expect, fillStorage, test } from './support/fixtures.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
@@ -13,14 +14,21 @@ async function atHarvestOf60Kg(openPhone) {
   return user;
 }
 
+async function markAllDead(user) {
+  await user.text('bulk.title').tap();
+  for (const key of ['selector.by.all', 'palms.healths.dead']) await user.radio(key).tap();
+  await user.tap('bulk.setOn', { count: 20, field: 'health' });
+}
+
+const healthyPalms = (desk, farmId) =>
+  desk.palms(farmId).filter(({ health }) => health === 'healthy');
+
 test('an Undo that finds no room is offered again, and works once there is', async ({
   openPhone,
 }) => {
   const { desk, farmId } = await deskWithFarm();
   const user = await atFarmHome(openPhone, desk);
-  await user.text('bulk.title').tap();
-  for (const key of ['selector.by.all', 'palms.healths.dead']) await user.radio(key).tap();
-  await user.tap('bulk.setOn', { count: 20, field: 'health' });
+  await markAllDead(user);
 
   const makeRoom = await fillStorage(user.page);
   await user.tap('common.undo');
@@ -29,10 +37,10 @@ test('an Undo that finds no room is offered again, and works once there is', asy
   await user.tap('common.undo');
   await user.untilSynced();
   await desk.sync();
-  expect(desk.palms(farmId).filter(({ health }) => health === 'healthy')).toHaveLength(20);
+  expect(healthyPalms(desk, farmId)).toHaveLength(20);
 });
 
-test("reopening a record ends its correction's Undo, which would change it under the form", async ({
+test('an Undo waits while a form is open, so that it cannot change the record under it', async ({
   openPhone,
 }) => {
   const user = await atHarvestOf60Kg(openPhone);
@@ -40,7 +48,32 @@ test("reopening a record ends its correction's Undo, which would change it under
   await user.sees('production.corrected');
   await rowWith(user, '75 kg', 'Grade').tap();
   await expect(user.field('production.weight')).toHaveValue('75');
-  await expect(user.button('common.undo')).toBeHidden({ timeout: 3000 });
+  await expect(user.button('common.undo')).toBeHidden();
+  await user.back();
+  await user.tap('common.undo');
+  await expect(rowWith(user, '60 kg', 'Grade')).toBeVisible();
+});
+
+test('a bulk update can still be undone after a deletion, which stays', async ({ openPhone }) => {
+  const { desk, farmId } = await deskWithFarm();
+  await logOn(desk, farmId, '1-5');
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  await markAllDead(user);
+  await user.text('work.title').tap();
+  await rowWith(user, 'Pruning').tap();
+  await user.tap('work.delete.allPalms', { count: 5 });
+
+  await user.page.getByRole('button', { name: user.t('common.earlierChanges') }).tap();
+  await user.page
+    .getByRole('status')
+    .filter({ hasText: '20 palms updated' })
+    .getByRole('button')
+    .tap();
+  await user.untilSynced();
+  await desk.sync();
+  expect(healthyPalms(desk, farmId)).toHaveLength(20);
+  expect(workLogOf(desk, farmId)).toEqual({});
 });
 
 test("a failed Delete's message gives way to the next, and its toast names the record", async ({

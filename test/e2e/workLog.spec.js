@@ -27,7 +27,7 @@ test('check 5: "this palm only" leaves the entry on the other four', async ({ op
   await user.picker('work.type').selectOption('pruning');
   await user.field('selector.numbers').fill('1-5');
   await doubleTap(user.button('common.save'));
-  await user.sees('work.logged', { count: 5 });
+  await expect(user.page.getByRole('status')).toContainText(/Logged.+Pruning.+Palms.+1–5/);
 
   await user.text('work.types.pruning').tap();
   await user.sees('work.scope.othersKeep', { count: 4 });

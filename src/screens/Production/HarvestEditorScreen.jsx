@@ -8,8 +8,8 @@ import { palmSetOf } from '../../../domain/palms/palmSet.js';
 import { selectionOf, selectPalms } from '../../../domain/palms/selection.js';
 import { findHarvest } from '../../../domain/production/harvests.js';
 import { harvestInputs } from '../../../domain/production/inputs.js';
+import { totalKg } from '../../../domain/production/weights.js';
 import FormScreen from '../../components/FormScreen';
-import { clearToasts } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
 import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
@@ -17,6 +17,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import HarvestFields from './HarvestFields';
 import SamePalms from './SamePalms';
 
@@ -25,12 +26,13 @@ import SamePalms from './SamePalms';
  * harvest, or with both, only that palm's share of it.
  */
 export default function HarvestEditorScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { writeHeld, writeReversible } = useUndoable();
   const newEntry = useNewEntry();
   const today = useToday();
   const { farmId, palmId, id } = route.params;
   const grove = useGrove(farmId);
+  const palmsLabel = usePalmsLabel(farmId);
   const record = useRecordAsOpened(farmId, 'harvests', id);
   const harvest = useMemo(() => record && findHarvest(record, palmId), [record, palmId]);
 
@@ -44,16 +46,17 @@ export default function HarvestEditorScreen({ route }) {
       date: harvest?.date ?? today,
     }),
     onSave({ selection, ...fields }) {
-      const { palms, count } = selectPalms(grove, selection);
-      const inputs = { ...fields, palms };
+      const inputs = { ...fields, palms: selectPalms(grove, selection).palms };
       if (!harvest) {
         return writeReversible(
           logHarvest(farmId, { ...newEntry(), ...inputs }),
-          t('production.logged', { count }),
+          format.facts(
+            t('common.logged'),
+            t('production.kg', { kg: totalKg(inputs) }),
+            palmsLabel(inputs.palms),
+          ),
         );
       }
-      // A new split leaves out the palms deleted before it, so their deletion must now be final.
-      if (!harvest.palmId) clearToasts();
       return writeHeld(correctHarvest(farmId, harvest, inputs), t('production.corrected'));
     },
   });

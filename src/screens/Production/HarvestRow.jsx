@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { deleteHarvest } from '../../../domain/changes/harvestChanges.js';
-import { numbersOf } from '../../../domain/palms/numberRanges.js';
-import { countPalmSet } from '../../../domain/palms/palmSet.js';
 import RecordRow from '../../components/RecordRow';
-import { useGrove, useMayMake } from '../../hooks/useUser.js';
+import { useMayMake } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import { useWorkWords } from '../Work/useWorkWords.js';
 import { useHarvestWords } from './useHarvestWords.js';
 
@@ -15,16 +14,11 @@ export default memo(function HarvestRow({ farmId, harvest, palmId }) {
   const navigation = useNavigation();
   const { kgLabel, gradeLabel } = useHarvestWords();
   const { authorOf } = useWorkWords();
-  const grove = useGrove(farmId);
+  const palmsLabel = usePalmsLabel(farmId);
   const mayChange = useMayMake(deleteHarvest(farmId, harvest));
 
   const { id, palms, sharedBy } = harvest;
-  const source = sharedBy
-    ? t('production.shareOf', { count: sharedBy })
-    : t('palms.numbers', {
-        count: countPalmSet(palms),
-        numbers: format.ranges(numbersOf(grove, palms), 3),
-      });
+  const source = sharedBy ? t('production.shareOf', { count: sharedBy }) : palmsLabel(palms);
   const open = () =>
     navigation.navigate('HarvestEditor', { farmId, id, palmId: palmId ?? harvest.palmId });
   return (

@@ -15,16 +15,20 @@ import { useUndoable } from '../../hooks/useUndoable.js';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import PalmSelector from '../Palms/PalmSelector';
+import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
+import { useWorkWords } from './useWorkWords.js';
 import WorkFields from './WorkFields';
 
 /** Logs work, starting from the palm `palmId` if there is one, or corrects the entry `entryId`. */
 export default function WorkEditorScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
+  const { workLabel } = useWorkWords();
   const { writeHeld, writeReversible } = useUndoable();
   const newEntry = useNewEntry();
   const today = useToday();
   const { farmId, palmId, entryId } = route.params;
   const grove = useGrove(farmId);
+  const palmsLabel = usePalmsLabel(farmId);
   const entry = useRecordAsOpened(farmId, 'workEntries', entryId);
 
   function findReturning(selection) {
@@ -44,12 +48,12 @@ export default function WorkEditorScreen({ route }) {
       note: entry?.note ?? '',
     }),
     onSave({ selection, ...inputs }, { selection: _, ...fields }) {
-      const { palms, count } = selectPalms(grove, selection);
+      const { palms } = selectPalms(grove, selection);
       return entry
         ? writeHeld(correctWork(farmId, entry, { ...fields, palms }), t('work.corrected'))
         : writeReversible(
             logWork(farmId, { ...newEntry(), ...inputs, palms }),
-            t('work.logged', { count }),
+            format.facts(t('common.logged'), workLabel(inputs.type), palmsLabel(palms)),
           );
     },
   });

@@ -1,20 +1,16 @@
 import { memo } from 'react';
-import { numbersOf } from '../../../domain/palms/numberRanges.js';
 import { countPalmsOf, palmsOf } from '../../../domain/records/sharedRecord.js';
 import RecordRow from '../../components/RecordRow';
-import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import { useWorkWords } from './useWorkWords.js';
 
 export default memo(function WorkRow({ farmId, entry, onOpen }) {
   const { t, format } = useWords();
   const { workIcon, workLabel, authorOf } = useWorkWords();
-  const grove = useGrove(farmId);
+  const palmsLabel = usePalmsLabel(farmId);
   const count = countPalmsOf(entry);
-  const palms =
-    count === 1
-      ? t('palms.numbers', { count, numbers: format.ranges(numbersOf(grove, palmsOf(entry))) })
-      : t('common.palmCount', { count });
+  const palms = count === 1 ? palmsLabel(palmsOf(entry)) : t('common.palmCount', { count });
   return (
     <RecordRow
       recordId={entry.id}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { workChanges } from '../../../domain/changes/workChanges.js';
-import { numbersOf } from '../../../domain/palms/numberRanges.js';
 import { palmSetOf } from '../../../domain/palms/palmSet.js';
 import { countPalmsOf, palmsOf } from '../../../domain/records/sharedRecord.js';
 import AppText from '../../components/AppText';
@@ -10,8 +9,9 @@ import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
 import { useAction } from '../../hooks/useAction.js';
 import { useUndoable } from '../../hooks/useUndoable.js';
-import { useGrove, useMayMake } from '../../hooks/useUser.js';
+import { useMayMake } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import DeletionScope from './DeletionScope';
 import { useWorkWords } from './useWorkWords.js';
 
@@ -21,7 +21,7 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
   const { workLabel, authorOf } = useWorkWords();
   const navigation = useNavigation();
   const { writeHeld } = useUndoable();
-  const grove = useGrove(farmId);
+  const palmsLabel = usePalmsLabel(farmId);
   const [scope, setScope] = useState(palm ? 'thisPalm' : 'allPalms');
 
   const count = countPalmsOf(entry);
@@ -52,10 +52,6 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
       <Button kind="plain" icon="create-outline" label={t('work.correct')} onPress={correct} />
     </>
   );
-  const numbers = format.ranges(
-    useMemo(() => numbersOf(grove, palmsOf(entry)), [grove, entry]),
-    40,
-  );
   return (
     <Sheet
       title={workLabel(entry.type)}
@@ -63,7 +59,7 @@ export default function WorkSheet({ farmId, entry, palm, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <Banner tone="brand" icon="palm" message={t('palms.numbers', { count, numbers })} />
+      <Banner tone="brand" icon="palm" message={palmsLabel(palmsOf(entry), 40)} />
       {entry.note ? <AppText>{format.isolate(entry.note)}</AppText> : null}
       {mayChange && palm && count > 1 && (
         <DeletionScope count={count} value={scope} onChange={setScope} />

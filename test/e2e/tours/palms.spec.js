@@ -44,11 +44,12 @@ tour('palms and work', async ({ openPhone, language }) => {
   await user.picker('work.type').selectOption('bunchTying');
   await inspect(page, 'work-editor');
   await user.tap('common.save');
-  await user.sees('work.logged', { count: 1 });
+  await user.sees('common.undo');
   await inspect(page, 'palm');
   await user.text('work.types.pruning').tap();
   await inspect(page, 'work-delete');
   await user.tap('work.delete.thisPalm', { number: 2 });
+  await inspect(page, 'work-deleted');
   await user.back();
   await user.tap('common.clear');
   await user.text('work.title').tap();
