@@ -93,3 +93,14 @@ test("a palm's page that was drawn ahead gives way to the palm tapped, and goes 
   await user.sees('farms.emptyTitle');
   await expect(workOnFirstPalm).not.toBeAttached();
 });
+
+test('the next palm opens at the top of its page, where its health is', async ({ openPhone }) => {
+  const user = await atFarmHome(openPhone, (await deskWithFarm()).desk);
+  await openPalm(user, 3);
+  await user.page.setViewportSize({ width: 360, height: 400 });
+  await user.text('production.noneOnPalm').scrollIntoViewIfNeeded();
+  const health = user.page.getByText('Healthy', { exact: true }).last();
+  await expect(health).not.toBeInViewport();
+  await user.tap('palms.next');
+  await expect(health).toBeInViewport();
+});

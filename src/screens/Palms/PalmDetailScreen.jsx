@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { findPalm } from '../../../domain/palms/grove.js';
 import BelowTheFold from '../../components/BelowTheFold';
@@ -21,15 +22,21 @@ export default function PalmDetailScreen({ route }) {
   const { farmId, palmId } = route.params;
   const grove = useGrove(farmId);
   const palm = findPalm(grove, palmId);
+  const pageRef = useRef(null);
+
+  function stepTo(id) {
+    pageRef.current.scrollTo({ y: 0, animated: false });
+    navigation.setParams({ palmId: id });
+  }
 
   const logWork = () => navigation.navigate('WorkEditor', { farmId, palmId });
   const footer = (
-    <PalmStepper grove={grove} palmId={palmId}>
+    <PalmStepper grove={grove} palmId={palmId} onStep={stepTo}>
       <Button label={t('work.log')} disabled={palm.removed} onPress={logWork} style={styles.main} />
     </PalmStepper>
   );
   return (
-    <Screen title={palmTitle(palm)} actions={<SyncBadge />} footer={footer}>
+    <Screen title={palmTitle(palm)} actions={<SyncBadge />} footer={footer} pageRef={pageRef}>
       <PalmCard farmId={farmId} palm={palm} />
       <PalmWork farmId={farmId} palm={palm} />
       <BelowTheFold>

@@ -5,16 +5,14 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme.js';
-import { useSteadyNavigation } from '../../hooks/useSteadyNavigation.js';
 import { useWords } from '../../hooks/useWords.js';
 
-function Step({ hit, label, icon }) {
-  const navigation = useSteadyNavigation();
+function Step({ hit, label, icon, onStep }) {
   return (
     <Touchable
       label={label}
       disabled={!hit}
-      onPress={() => navigation.setParams({ palmId: idOfHit(hit) })}
+      onPress={() => onStep(idOfHit(hit))}
       style={styles.step}
     >
       <Icon name={icon} size={20} />
@@ -24,14 +22,14 @@ function Step({ hit, label, icon }) {
 }
 
 /** Steps to the palms on either side, around the screen's main action. */
-export default function PalmStepper({ grove, palmId, children }) {
+export default function PalmStepper({ grove, palmId, onStep, children }) {
   const { t } = useWords();
   const { previous, next } = neighboursOf(grove, palmId);
   return (
     <Row gap={SPACE.sm} align="stretch">
-      <Step hit={previous} label={t('palms.previous')} icon="arrow-back" />
+      <Step hit={previous} label={t('palms.previous')} icon="arrow-back" onStep={onStep} />
       {children}
-      <Step hit={next} label={t('palms.next')} icon="arrow-forward" />
+      <Step hit={next} label={t('palms.next')} icon="arrow-forward" onStep={onStep} />
     </Row>
   );
 }
