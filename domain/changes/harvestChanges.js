@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { MAX_OWN_SHARES } from '../limits.js';
-import { subtractPalmSets } from '../palms/palmSet.js';
-import { totalKg } from '../production/weights.js';
+import { countPalmSet, subtractPalmSets } from '../palms/palmSet.js';
+import { kgOn, totalKg } from '../production/weights.js';
+import { returningTo } from '../records/sharedRecord.js';
 import { Refusal } from '../refusal.js';
 import { addressOf, recordChanges } from './recordChanges.js';
 
@@ -44,3 +45,19 @@ export const deleteHarvest = (farmId, harvest) =>
   harvest.palmId || countOwn(harvest) > 0
     ? changes.detach(farmId, harvest.id, harvest.palms)
     : changes.delete(farmId, harvest.id);
+
+/** A correction from a whole form. Palms that it brings back take their share in the harvest `newEntry`. */
+export function restateHarvest(farmId, harvest, { per, ...inputs }, newEntry) {
+  const whole = { ...inputs, kg: totalKg({ ...inputs, per }) };
+  const returning = returningTo(harvest, whole.palms);
+  if (countPalmSet(returning) === 0) return correctHarvest(farmId, harvest, whole);
+
+  const partOn = (palms) => ({ ...whole, palms, kg: kgOn(whole, palms) });
+  const staying = subtractPalmSets(whole.palms, returning);
+  return [
+    ...(countPalmSet(staying) > 0
+      ? correctHarvest(farmId, harvest, partOn(staying))
+      : deleteHarvest(farmId, harvest)),
+    ...logHarvest(farmId, { ...newEntry, ...partOn(returning) }).changes,
+  ];
+}

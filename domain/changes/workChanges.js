@@ -1,5 +1,5 @@
-import { subtractPalmSets } from '../palms/palmSet.js';
-import { palmsOf } from '../records/sharedRecord.js';
+import { countPalmSet, subtractPalmSets } from '../palms/palmSet.js';
+import { palmsOf, returningTo } from '../records/sharedRecord.js';
 import { recordChanges } from './recordChanges.js';
 
 export const workChanges = recordChanges('workEntries');
@@ -8,6 +8,12 @@ export const logWork = (farmId, { id, ...fields }) => ({
   changes: workChanges.create(farmId, id, fields),
   undo: workChanges.delete(farmId, id),
 });
+
+/** Gives the palms that a correction brings back an entry of their own. */
+export function logWorkAgain(farmId, entry, inputs) {
+  const palms = returningTo(entry, inputs.palms);
+  return countPalmSet(palms) > 0 ? logWork(farmId, { ...inputs, palms }).changes : [];
+}
 
 /** Sends only the differences from the `entry` that the user saw, so others' removals still hold. */
 export function correctWork(farmId, entry, { palms, ...fields }) {

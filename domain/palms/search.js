@@ -1,5 +1,5 @@
 import { rangesInclude } from '../ranges.js';
-import { HEALTH_STATES } from '../records/palmFields.js';
+import { HEALTH_STATES, NEEDING_CARE } from '../records/palmFields.js';
 import { foldName, toPlainText } from '../text.js';
 import { matchVariety, spellingsOf } from '../varieties.js';
 import { countByVariety, nextPalmNumber } from './grove.js';
@@ -30,7 +30,8 @@ function testsFor(grove, phrase, labels) {
   if (varieties.length > 0) return { variety: among(varieties) };
 
   const states = HEALTH_STATES.filter((health) => [health, labels[health]].some(begins));
-  return states.length > 0 ? { health: among(states) } : null;
+  if (states.length > 0) return { health: among(states) };
+  return begins(labels.needCare) ? { health: among(NEEDING_CARE) } : null;
 }
 
 /** A palm must pass on every field that was named, and may match any phrase about one field. */
@@ -45,7 +46,7 @@ function combine(parts) {
 
 /**
  * Finds palms by number, variety or health, or by several at once: "khalas sick". The `labels` are
- * the user's words for each state of health, for `unknown` and for `palm`.
+ * the user's words for each state of health, and for `needCare`, `unknown` and `palm`.
  */
 export function searchPalms(grove, query, labels) {
   // A range that is still being typed, such as "12-", finds its start.

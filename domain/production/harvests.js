@@ -4,7 +4,7 @@ import { recordsOnPalm } from '../records/sharedRecord.js';
 import { kgOn } from './weights.js';
 
 /** The palms that no longer share in a record's weight: those deleted from it, or edited alone. */
-export const palmsApart = ({ detached = {}, own = {} }) =>
+const palmsApart = ({ detached = {}, own = {} }) =>
   unitePalmSets(detached, palmSetOf(Object.keys(own)));
 
 const partsOf = memoize((record) => {

@@ -1,10 +1,9 @@
 import { object, string } from 'yup';
 import { MAX_KG } from '../limits.js';
-import { countPalmSet, intersectPalmSets } from '../palms/palmSet.js';
+import { countPalmSet, intersectPalmSets, palmSetOf } from '../palms/palmSet.js';
 import { selectionSchema, selectPalms } from '../palms/selection.js';
 import { HARVEST_FIELDS } from '../records/harvests.js';
 import { pastDaySchema, withRule } from '../schemas.js';
-import { palmsApart } from './harvests.js';
 import { totalKg, weightOf } from './weights.js';
 
 export const WEIGHED_PER = ['total', 'each'];
@@ -14,8 +13,8 @@ export const DOUBTFUL_KG_A_PALM = 400;
 
 /** What people say about a new harvest, or to correct the `harvest`. */
 export function harvestInputs(grove, today, harvest) {
-  const apart = harvest && !harvest.palmId ? palmsApart(harvest) : {};
-  const findReturning = (selection) =>
+  const apart = palmSetOf(harvest?.own && !harvest.palmId ? Object.keys(harvest.own) : []);
+  const findApart = (selection) =>
     countPalmSet(intersectPalmSets(selectPalms(grove, selection).palms, apart)) > 0 &&
     'leftHarvest';
 
@@ -27,7 +26,7 @@ export function harvestInputs(grove, today, harvest) {
   }
 
   return object({
-    selection: withRule(selectionSchema(grove), findReturning),
+    selection: withRule(selectionSchema(grove), findApart),
     per: string().oneOf(WEIGHED_PER),
     kg: withRule(HARVEST_FIELDS.kg, findWeightProblem),
     grade: HARVEST_FIELDS.grade,

@@ -3,6 +3,7 @@ import { MAX_PALM_NUMBER } from '../limits.js';
 import { daySchema, nameSchema, noteSchema, numberSchema, satisfying } from '../schemas.js';
 
 export const HEALTH_STATES = ['healthy', 'watch', 'sick', 'dead'];
+export const NEEDING_CARE = ['watch', 'sick'];
 
 const isWithin = (degrees, limit) => typeof degrees === 'number' && Math.abs(degrees) <= limit;
 

@@ -2,7 +2,13 @@ import { number } from 'yup';
 import { farmFeed } from '../feeds.js';
 import { memoize } from '../memoize.js';
 import { parsePalmId } from '../palms/ids.js';
-import { countPalmSet, isPalmSet, palmSetHas, subtractPalmSets } from '../palms/palmSet.js';
+import {
+  countPalmSet,
+  intersectPalmSets,
+  isPalmSet,
+  palmSetHas,
+  subtractPalmSets,
+} from '../palms/palmSet.js';
 import { satisfying } from '../schemas.js';
 import { plainOperations } from './plainRecord.js';
 
@@ -15,6 +21,9 @@ export const palmSetSchema = satisfying(isPalmSet).required();
 export const palmsOf = memoize(({ palms, detached = {} }) => subtractPalmSets(palms, detached));
 
 export const countPalmsOf = (record) => countPalmSet(palmsOf(record));
+
+/** Those of the `palms` that the record was deleted from. Only a new record can cover them again. */
+export const returningTo = ({ detached = {} }, palms) => intersectPalmSets(palms, detached);
 
 export function recordsOnPalm(records, palmId) {
   const palm = parsePalmId(palmId);

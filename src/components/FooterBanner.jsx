@@ -13,12 +13,12 @@ function UnderToasts({ children }) {
   );
 }
 
-/** A problem above a screen's pinned button. Toasts, which stand there, move up to leave it clear. */
-export default function FooterBanner({ message }) {
+/** A message above a screen's pinned button. Toasts, which stand there, move up to leave it clear. */
+export default function FooterBanner({ message, tone }) {
   if (!message) return null;
   return (
     <UnderToasts>
-      <Banner message={message} />
+      <Banner message={message} tone={tone} />
     </UnderToasts>
   );
 }

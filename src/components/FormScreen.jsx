@@ -7,22 +7,26 @@ import { FaultyFields, useFaultyFields } from '../hooks/useFaultyFields.js';
 import { useUndoable } from '../hooks/useUndoable.js';
 import { useWords } from '../hooks/useWords.js';
 import Button from './Button';
+import DeleteButton from './DeleteButton';
 import FooterBanner from './FooterBanner';
 import Page from './Page';
+import { revealFocus } from './revealFocus';
 import Screen from './Screen';
 import { setOffersAside } from './toast.js';
 import UnsavedGuard from './UnsavedGuard';
 
 /**
- * The screen around a `useForm`: a pinned save button, and a question before typing is thrown away.
- * Once the form is saved it goes back, or calls `onSaved`. Given the changes of its record's
- * `deletion`, it ends with a Delete, whose Undo is offered under the `recordName`.
+ * The screen around a `useForm`: a pinned save button under any `warning`, and a question before
+ * typing is thrown away. Once the form is saved it goes back, or calls `onSaved`. Given the changes of
+ * its record's `deletion`, it ends with a Delete, whose Undo is offered under the `recordName`.
  */
 export default function FormScreen({
   form,
   saveLabel,
   onSaved,
+  warning,
   deletion,
+  deletionWarning,
   recordName,
   children,
   ...screen
@@ -56,9 +60,10 @@ export default function FormScreen({
     else closeScreen(navigation);
   }
 
+  const problem = deleting.problem ?? form.problem;
   const footer = (
     <>
-      <FooterBanner message={deleting.problem ?? form.problem} />
+      <FooterBanner message={problem ?? warning} tone={problem ? 'bad' : 'warning'} />
       <Button
         label={saveLabel ?? t('common.save')}
         busy={form.busy}
@@ -68,15 +73,10 @@ export default function FormScreen({
   );
   return (
     <Screen bare footer={lock ?? footer} {...screen}>
-      <Page ref={pageRef}>
+      <Page ref={pageRef} onLayout={() => warning && !problem && revealFocus()}>
         <FaultyFields value={faulty}>{children}</FaultyFields>
         {deletion && !lock && (
-          <Button
-            kind="plainDanger"
-            icon="trash-outline"
-            label={t('common.delete')}
-            onPress={() => finishWith(deleting.run)}
-          />
+          <DeleteButton warning={deletionWarning} onDelete={() => finishWith(deleting.run)} />
         )}
       </Page>
       <UnsavedGuard ref={guard} when={form.dirty} />

@@ -13,6 +13,9 @@ const isolate = (text) => `\u2068${text}\u2069`;
 /** Lets a large amount wrap after its currency, and not in the middle of its digits. */
 export const wrappable = (text) => String(text).replaceAll('\u00a0', ' ');
 
+/** Keeps a line from ending in the middle of a range. */
+const unbroken = (ranges) => ranges.replaceAll('–', '–\u2060');
+
 // On iOS, Hermes ignores a locale's choice of digits, so a figure may come in Arabic ones.
 const FIGURE = /\p{Nd}[\p{Nd},.٬٫]*/u;
 
@@ -65,7 +68,9 @@ export function createFormat(language) {
     month: (month) => date(dateOf(month), { month: 'long', year: 'numeric' }),
     facts: (...facts) => facts.filter(Boolean).map(isolate).join(' · '),
     ranges: (ranges, most = 12) =>
-      leftToRight(writeRanges(ranges.slice(0, most)) + (ranges.length > most ? ' …' : '')),
+      leftToRight(
+        unbroken(writeRanges(ranges.slice(0, most))) + (ranges.length > most ? ' …' : ''),
+      ),
     day: (day) => date(dateOf(day), { day: 'numeric', month: 'long', year: 'numeric' }),
     shortDay,
     period: ({ from, to }) => `${shortDay(from)} – ${shortDay(to)}`,

@@ -6,7 +6,9 @@ import { rowWith, saveForm } from './support/books.js';
 import { expect, test } from './support/fixtures.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
 
-test('"Need care" opens every palm that it counts', async ({ openPhone }) => {
+test('"Need care" opens every palm that it counts, and hands them to a bulk update', async ({
+  openPhone,
+}) => {
   const { desk, farmId } = await deskWithFarm();
   for (const [health, numbers] of Object.entries({ watch: '1-3', sick: '8-9' })) {
     const palms = palmsNumbered(desk, farmId, numbers);
@@ -16,6 +18,12 @@ test('"Need care" opens every palm that it counts', async ({ openPhone }) => {
   const user = await atFarmHome(openPhone, desk);
   await user.text('home.needCare').tap();
   await user.sees('common.palmCount', { count: 5 });
+
+  await user.tap('bulk.title');
+  await expect(user.field('selector.numbers')).toHaveValue('1–3, 8–9');
+  await user.radio('palms.healths.healthy').tap();
+  await user.radio('bulk.subjects.age').tap();
+  await expect(user.page.getByText(/leaves out.+Health/)).toBeInViewport();
 });
 
 test('a new search starts at its first palm', async ({ openPhone }) => {

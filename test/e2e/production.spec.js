@@ -10,7 +10,7 @@ async function atNewHarvest(openPhone, options) {
   const user = await atFarmHome(openPhone, desk, options);
   await user.text('production.title').tap();
   await user.tap('production.log');
-  const uploaded = () => desk.sync().then(() => harvestsOn(desk, farmId).byPalm());
+  const uploaded = (field) => desk.sync().then(() => harvestsOn(desk, farmId).byPalm(field));
   return { user, uploaded };
 }
 
@@ -85,7 +85,7 @@ test("an edit or deletion on a palm's page changes that palm only", async ({ ope
   await saveForm(user, { 'selector.numbers': '1-3', 'production.weight': '50' });
   await user.sees('problems.leftHarvest');
   await saveForm(user, { 'selector.numbers': '2-3' });
-  await rowWith(user, '50 kg', '2–3').tap();
+  await rowWith(user, '50 kg', /2–\W3/).tap();
   await user.tap('common.delete');
   await user.untilSynced();
   expect(await uploaded()).toEqual({ 1: [40] });
@@ -154,4 +154,16 @@ test('a second grade takes the same palms, and their page adds up the year', asy
   await rowWith(user, '20 kg', 'Grade B').tap();
   await user.sees('production.thisPalmOnly', { number: '7' });
   await expect(user.field('selector.numbers')).toBeHidden();
+});
+
+test("an earlier day's slips keep their day, and Save names it", async ({ openPhone }) => {
+  const { user, uploaded } = await atNewHarvest(openPhone);
+  await user.field('common.date').fill('2025-08-20');
+  for (const number of ['1', '2']) {
+    await user.field('selector.numbers').fill(number);
+    await user.field('production.weight').fill('45');
+    await user.tap('production.saveFor', { day: '20 Aug 2025' });
+    await user.tap('production.log');
+  }
+  await expect.poll(() => uploaded('date')).toEqual({ 1: ['2025-08-20'], 2: ['2025-08-20'] });
 });

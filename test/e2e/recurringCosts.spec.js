@@ -37,22 +37,34 @@ test('a recurring cost takes a new price, is stopped, and is deleted with Undo',
   await saveForm(user, { 'finance.recurring.lastDay': `${lastYear}-04-15` });
   await rowWith(user, '31 Mar', 'SAR 600').tap();
   await user.tap('common.delete');
+  await expect(user.page.getByRole('dialog')).toContainText(/every payment.+SAR\s1,600/);
+  await user.tap('common.delete');
   await user.sees('finance.emptyTitle');
   await user.tap('common.undo');
   await user.back();
   await expect(rowWith(user, 'Net profit')).toContainText('−1,600');
 });
 
-test('an edit that rewrites past payments shows both sums first', async ({ openPhone }) => {
+async function atRent(openPhone) {
   const user = await atFinance(openPhone, lastYearsRent);
+  await user.radio('common.periods.lastYear').tap();
   await user.text('finance.recurring.title').tap();
-  await rowWith(user, 'Rent and fees').tap();
+  await rowWith(user, 'Rent and fees', 'Monthly').tap();
+  return user;
+}
+
+test('an edit that rewrites past payments shows both sums first', async ({ openPhone }) => {
+  const user = await atRent(openPhone);
   const warning = user.page.getByText('paid so far');
   await user.radio('finance.recurrences.none').tap();
   await expect(warning).toContainText(/SAR\s6,000.+SAR\s500/);
   await user.radio('finance.recurrences.monthly').tap();
   await expect(warning).toBeHidden();
+  await user.radio('finance.asset').tap();
+  await expect(warning).toContainText(/SAR\s6,000.+to assets/);
+  await user.page.setViewportSize({ width: 360, height: 450 });
   await user.field('common.amount').fill('600');
+  await expect(warning).toBeInViewport({ ratio: 1 });
   await expect(warning).toContainText(/SAR\s6,000.+SAR\s7,200/);
 
   await user.tap('finance.recurring.newPrice');
@@ -63,6 +75,26 @@ test('an edit that rewrites past payments shows both sums first', async ({ openP
   await user.tap('finance.recurring.newPrice');
   await saveForm(user, { 'common.from': `${lastYear}-07-01`, 'common.amount': '5' });
   await user.sees('problems.priceDayTaken');
+});
+
+test('an amount typed before New price becomes that price, whose deletion shows both sums', async ({
+  openPhone,
+}) => {
+  const user = await atRent(openPhone);
+  await user.field('common.amount').fill('1000');
+  await user.tap('finance.recurring.newPrice');
+  await saveForm(user, { 'common.from': `${lastYear}-07-01` });
+  await rowWith(user, '1 Jul', 'SAR 1,000').tap();
+  await user.heading('finance.recurring.newPrice').waitFor();
+  await user.tap('common.delete');
+  await expect(user.page.getByRole('dialog')).toContainText(/SAR\s9,000.+SAR\s6,000/);
+  await user.tap('common.cancel');
+  await user.back();
+  await expect(user.field('common.amount')).toHaveValue('500');
+  await user.tap('common.save');
+  await user.heading('finance.recurring.title').waitFor();
+  await user.back();
+  await expect(rowWith(user, 'Net profit')).toContainText('−9,000');
 });
 
 test('after a lapse a recurring cost and the water plan can only be read', async ({

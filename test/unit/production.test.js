@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { restateHarvest } from '../../domain/changes/harvestChanges.js';
 import { editPalms, removePalms, setOnPalms } from '../../domain/changes/palmChanges.js';
 import { palmSetOf } from '../../domain/palms/palmSet.js';
 import { byNumbers } from '../../domain/palms/selection.js';
@@ -10,6 +11,7 @@ import { harvestInputs } from '../../domain/production/inputs.js';
 import { seasonsOf, yieldByVariety } from '../../domain/production/seasons.js';
 import { forEachShare, kgOf, kgOn } from '../../domain/production/weights.js';
 import { harvestsOn } from '../support/harvests.js';
+import { newId } from '../support/headlessPhone.js';
 import { twoPhones } from '../support/memory/twoPhones.js';
 import { palmsNumbered } from '../support/work.js';
 
@@ -29,6 +31,26 @@ async function farmOf(palms) {
     forecast: (today) => forecastOf(harvests.all(), grove(), today),
   };
 }
+
+test('a harvest corrected twice ends on the palms and weight last given', async () => {
+  async function holds(first, corrections, weight) {
+    const { phone, farmId, harvests, numbered } = await farmOf(5);
+    await harvests.log(first, 100);
+    for (const numbers of corrections) {
+      const inputs = { palms: numbered(numbers), kg: kgOf(weight), grade: 'B', date: '2025-09-02' };
+      const entry = { id: newId(), loggedAt: 0 };
+      await phone.write(restateHarvest(farmId, harvests.find('group'), inputs, entry));
+    }
+    const grades = Object.fromEntries(corrections[1].map((number) => [number, ['B']]));
+    assert.deepEqual(harvests.byPalm('grade'), grades);
+    assert.equal(seasonsOf(harvests.all())[0].weight, weight);
+  }
+  const numbers = fc.subarray([1, 2, 3, 4, 5], { minLength: 1 });
+  const weights = fc.integer({ min: 5, max: 1e6 });
+  await fc.assert(fc.asyncProperty(numbers, fc.tuple(numbers, numbers), weights, holds), {
+    seed: 1,
+  });
+});
 
 test('100 kg on three palms, edited from one palm, then as a group, then deleted', async () => {
   const { harvests } = await farmOf(3);

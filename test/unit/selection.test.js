@@ -107,6 +107,7 @@ test('search finds palms by number, variety and health', () => {
     watch: 'مراقبة',
     sick: 'مريضة',
     dead: 'ميتة',
+    needCare: 'تحتاج عناية',
   };
   const found = {
     '١٢': [12],
@@ -115,6 +116,7 @@ test('search finds palms by number, variety and health', () => {
     khal: [1, 2, 3, 4, 5, 6],
     غر: [7],
     مريضه: [2, 9],
+    'تحتاج عناية': [2, 9],
     'الخلاص sick': [2],
     'khalas 2, 3': [2, 3],
     '2 3 sick': [2],

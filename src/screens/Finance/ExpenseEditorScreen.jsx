@@ -1,7 +1,6 @@
 import { NEW_EXPENSE } from '../../../domain/changes/booksChanges.js';
 import { expenseInputs } from '../../../domain/finance/inputs.js';
 import { isRecurring, priceChangesOf } from '../../../domain/finance/recurring.js';
-import { toMinor } from '../../../domain/money.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import NumberField from '../../components/NumberField';
@@ -13,21 +12,23 @@ import { useToday } from '../../hooks/useToday.js';
 import { useFarm } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import CategoryField from './CategoryField';
-import PastChange from './PastChange';
 import PriceChanges from './PriceChanges';
 import ScheduleFields from './ScheduleFields';
 import { useBooksEditor } from './useBooksEditor.js';
+import { usePastPayments } from './usePastPayments.js';
 
 const ADD_TITLES = { expense: 'finance.addExpense', asset: 'finance.addAsset' };
 const EDIT_TITLES = { expense: 'finance.editExpense', asset: 'finance.editAsset' };
 
 /** Adds an expense, asset or recurring cost, starting from any `preset` fields, or corrects one. */
-export default function ExpenseEditorScreen({ route }) {
-  const { t, format } = useWords();
+export default function ExpenseEditorScreen({ navigation, route }) {
+  const { t } = useWords();
   const today = useToday();
   const { farmId, id, preset } = route.params;
   const { currency } = useFarm(farmId);
   const { record, save, deletion } = useBooksEditor('expenses', route.params);
+  const past = usePastPayments(farmId, id);
+  const savedAmount = String(record?.amount ?? '');
   const form = useForm({
     schema: expenseInputs(currency, today),
     initialValues: {
@@ -36,11 +37,18 @@ export default function ExpenseEditorScreen({ route }) {
       date: today,
       ...preset,
       ...record,
-      amount: String(record?.amount ?? ''),
+      amount: savedAmount,
     },
     onSave: (all, changed) =>
       save(all, all.endsOn && !isRecurring(all) ? { ...changed, endsOn: null } : changed),
   });
+
+  // An amount typed just before asking for a new price was meant as that price.
+  function addPrice() {
+    const typed = form.values.amount;
+    form.setValue('amount', savedAmount);
+    navigation.navigate('PriceEditor', { farmId, id, amount: typed === savedAmount ? '' : typed });
+  }
 
   const kinds = [
     { value: false, label: t('finance.expense') },
@@ -51,8 +59,10 @@ export default function ExpenseEditorScreen({ route }) {
   return (
     <FormScreen
       form={form}
+      warning={form.clean && past.ifSaved(form.clean)}
       deletion={deletion}
-      recordName={record && format.money(toMinor(record.amount, currency), currency)}
+      deletionWarning={past.ifDeleted()}
+      recordName={past.paid}
       title={t((id ? EDIT_TITLES : ADD_TITLES)[form.values.isAsset ? 'asset' : 'expense'])}
     >
       <Card>
@@ -69,9 +79,9 @@ export default function ExpenseEditorScreen({ route }) {
           unit={currency}
           {...form.field('amount')}
         />
-        {hasPast && <PriceChanges farmId={farmId} id={id} currency={currency} />}
+        {hasPast && <PriceChanges farmId={farmId} id={id} currency={currency} onAdd={addPrice} />}
       </Card>
-      {record && form.clean && <PastChange farmId={farmId} id={id} edited={form.clean} />}
+
       <ScheduleFields form={form} canStop={hasPast} />
       <Card>
         <PhotoField label={t('finance.receipt')} {...form.field('receiptPath')} />

@@ -7,7 +7,7 @@ import { useLock } from '../../hooks/useBarrier.js';
 import { useRecord } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 
-export default function PriceChanges({ farmId, id, currency }) {
+export default function PriceChanges({ farmId, id, currency, onAdd }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const cost = useRecord(farmId, 'expenses', id);
@@ -28,7 +28,7 @@ export default function PriceChanges({ farmId, id, currency }) {
           kind="outline"
           icon="pricetag"
           label={t('finance.recurring.newPrice')}
-          onPress={open}
+          onPress={onAdd}
         />
       )}
     </>

@@ -11,23 +11,24 @@ import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import PastChange from './PastChange';
+import { usePastPayments } from './usePastPayments.js';
 
 /** Gives the recurring cost `id` a new price, or corrects the one that applies `from` a day. */
 export default function PriceEditorScreen({ route }) {
   const { t, format } = useWords();
   const { store } = useUser();
   const today = useToday();
-  const { farmId, id, from } = route.params;
+  const { farmId, id, from, amount = '' } = route.params;
   const { currency } = useFarm(farmId);
   const { record: cost } = useRecordEditor(farmId, 'expenses', id);
+  const past = usePastPayments(farmId, id);
 
   const deletion = from && setPrice(farmId, id, { from, amount: null });
   const form = useForm({
     schema: priceInputs(cost, currency, from),
     initialValues: {
       from: from ?? nextDueDay(cost, cost.date > today ? cost.date : today) ?? today,
-      amount: String(cost.prices?.[from] ?? ''),
+      amount: String(cost.prices?.[from] ?? amount),
     },
     async onSave(price) {
       const wasMoved = from && from !== price.from;
@@ -36,15 +37,14 @@ export default function PriceEditorScreen({ route }) {
     },
   });
 
-  const prices = form.clean && {
-    ...cost.prices,
-    ...(from && { [from]: null }),
-    [form.clean.from]: form.clean.amount,
-  };
+  const otherPrices = { ...cost.prices, ...(from && { [from]: null }) };
+  const prices = form.clean && { ...otherPrices, [form.clean.from]: form.clean.amount };
   return (
     <FormScreen
       form={form}
+      warning={prices && past.ifSaved({ prices })}
       deletion={deletion}
+      deletionWarning={from && past.ifPriceDeleted(otherPrices)}
       recordName={from && format.shortDay(from)}
       title={t('finance.recurring.newPrice')}
     >
@@ -56,7 +56,6 @@ export default function PriceEditorScreen({ route }) {
           {...form.field('from')}
         />
       </Card>
-      {prices && <PastChange farmId={farmId} id={id} edited={{ prices }} />}
     </FormScreen>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
+import { selectionOf } from '../../../domain/palms/selection.js';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import Segments from '../../components/Segments';
-import { useFarm, useIsOwner } from '../../hooks/useUser.js';
+import { useFarm, useGrove, useIsOwner } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import MapCard from '../FarmHome/MapCard';
 import AreaPicker from './AreaPicker';
@@ -20,6 +21,7 @@ function TracedFarmScreen({ navigation, route }) {
   const { t } = useWords();
   const isOwner = useIsOwner();
   const { name } = useFarm(farmId);
+  const grove = useGrove(farmId);
   const [colouring, setColouring] = useState('health');
   const [markedId, setMarkedId] = useState(palmId);
   const [isPicking, setIsPicking] = useState(false);
@@ -72,7 +74,9 @@ function TracedFarmScreen({ navigation, route }) {
         <AreaPicker
           farmId={farmId}
           colouring={colouring}
-          onChoose={(palmSet) => navigation.navigate('BulkUpdate', { farmId, palmSet })}
+          onChoose={(palmSet) =>
+            navigation.navigate('BulkUpdate', { farmId, selection: selectionOf(grove, palmSet) })
+          }
           onClose={() => setIsPicking(false)}
         />
       )}

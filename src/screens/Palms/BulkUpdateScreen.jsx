@@ -3,12 +3,7 @@ import { object } from 'yup';
 import { setOnPalms } from '../../../domain/changes/palmChanges.js';
 import { logWork } from '../../../domain/changes/workChanges.js';
 import { fieldsFromInputs, PALM_INPUTS } from '../../../domain/palms/inputs.js';
-import {
-  byNumbers,
-  selectionOf,
-  selectionSchema,
-  selectPalms,
-} from '../../../domain/palms/selection.js';
+import { byNumbers, selectionSchema, selectPalms } from '../../../domain/palms/selection.js';
 import { workInputs } from '../../../domain/records/workEntries.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
@@ -32,11 +27,11 @@ const SUBJECT_ICONS = {
 };
 
 export default function BulkUpdateScreen({ route }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { writeReversible } = useUndoable();
   const newEntry = useNewEntry();
   const today = useToday();
-  const { farmId, palmSet } = route.params;
+  const { farmId } = route.params;
   const grove = useGrove(farmId);
   const [subject, setSubject] = useState('health');
   const isWork = subject === 'work';
@@ -47,7 +42,7 @@ export default function BulkUpdateScreen({ route }) {
       ...(isWork ? workInputs(today) : { [subject]: PALM_INPUTS[subject] }),
     }),
     initialValues: {
-      selection: palmSet ? selectionOf(grove, palmSet) : byNumbers(),
+      selection: route.params.selection ?? byNumbers(),
       variety: '',
       age: '',
       health: '',
@@ -68,6 +63,10 @@ export default function BulkUpdateScreen({ route }) {
   const { count } = selectPalms(grove, form.values.selection);
   const clears = subject !== 'health' && form.values[subject]?.trim() === '';
   const action = isWork ? 'bulk.logOn' : clears ? 'bulk.clearOn' : 'bulk.setOn';
+  const isFilled = (other) => form.values[other === 'work' ? 'type' : other].trim() !== '';
+  const leftOut = Object.keys(SUBJECT_ICONS)
+    .filter((other) => other !== subject && isFilled(other))
+    .map((other) => t(`bulk.subjects.${other}`));
   const subjects = Object.entries(SUBJECT_ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -77,6 +76,7 @@ export default function BulkUpdateScreen({ route }) {
     <FormScreen
       form={form}
       title={t('bulk.title')}
+      warning={leftOut.length > 0 && t('bulk.leftOut', { subjects: format.facts(...leftOut) })}
       saveLabel={
         count > 0 ? t(action, { count, field: t(`bulk.fields.${subject}`) }) : t('bulk.apply')
       }

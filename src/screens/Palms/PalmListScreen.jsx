@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
 import { countByHealth, isVariety, varietiesOf } from '../../../domain/palms/grove.js';
-import { scanPalms } from '../../../domain/palms/scan.js';
-import { HEALTH_STATES } from '../../../domain/records/palmFields.js';
+import { palmSetOfHits, scanPalms } from '../../../domain/palms/scan.js';
+import { selectionOf } from '../../../domain/palms/selection.js';
+import { HEALTH_STATES, NEEDING_CARE } from '../../../domain/records/palmFields.js';
 import BarButton from '../../components/BarButton';
 import Chips from '../../components/Chips';
 import Screen from '../../components/Screen';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
-import { countNeedingCare, HEALTH_LOOKS, NEEDING_CARE } from './health.js';
+import { countNeedingCare, HEALTH_LOOKS } from './health.js';
 import PalmHits from './PalmHits';
 import { usePalmWords } from './usePalmWords.js';
 
@@ -62,7 +63,11 @@ export default function PalmListScreen({ navigation, route }) {
     </>
   );
 
-  const openBulk = () => navigation.navigate('BulkUpdate', { farmId });
+  function openBulk() {
+    const ofVariety = variety === undefined ? undefined : { by: 'variety', variety };
+    const selection = health ? selectionOf(grove, palmSetOfHits(hits)) : ofVariety;
+    navigation.navigate('BulkUpdate', { farmId, selection });
+  }
   return (
     <Screen
       bare

@@ -1,6 +1,5 @@
 import { countByHealth } from '../../../domain/palms/grove.js';
-
-export const NEEDING_CARE = ['watch', 'sick'];
+import { NEEDING_CARE } from '../../../domain/records/palmFields.js';
 
 export const countNeedingCare = (grove) =>
   NEEDING_CARE.reduce((count, health) => count + (countByHealth(grove).get(health) ?? 0), 0);

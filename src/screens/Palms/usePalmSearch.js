@@ -12,6 +12,7 @@ export function usePalmSearch(farmId, query) {
     const healths = t('palms.healths', { returnObjects: true });
     return searchPalms(grove, query, {
       ...healths,
+      needCare: t('home.needCare'),
       unknown: t('palms.unknown'),
       palm: t('palms.palm'),
     });

@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 import {
-  correctHarvest,
   deleteHarvest,
   logHarvest,
+  restateHarvest,
 } from '../../../domain/changes/harvestChanges.js';
 import { palmSetOf } from '../../../domain/palms/palmSet.js';
 import { selectionOf, selectPalms } from '../../../domain/palms/selection.js';
 import { findHarvest } from '../../../domain/production/harvests.js';
 import { harvestInputs } from '../../../domain/production/inputs.js';
 import { totalKg } from '../../../domain/production/weights.js';
+import { returningTo } from '../../../domain/records/sharedRecord.js';
 import FormScreen from '../../components/FormScreen';
 import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
@@ -20,6 +21,7 @@ import { useWords } from '../../hooks/useWords.js';
 import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import HarvestFields from './HarvestFields';
 import SamePalms from './SamePalms';
+import { useSlipDay } from './useSlipDay.js';
 
 /**
  * Logs a harvest, starting from the palm `palmId` if there is one. With an `id` it corrects that
@@ -33,6 +35,7 @@ export default function HarvestEditorScreen({ route }) {
   const { farmId, palmId, id } = route.params;
   const grove = useGrove(farmId);
   const palmsLabel = usePalmsLabel(farmId);
+  const slipDay = useSlipDay(farmId);
   const record = useRecordAsOpened(farmId, 'harvests', id);
   const harvest = useMemo(() => record && findHarvest(record, palmId), [record, palmId]);
 
@@ -43,11 +46,12 @@ export default function HarvestEditorScreen({ route }) {
       per: 'total',
       kg: String(harvest?.kg ?? ''),
       grade: harvest?.grade ?? 'A',
-      date: harvest?.date ?? today,
+      date: harvest?.date ?? slipDay.suggest(),
     }),
     onSave({ selection, ...fields }) {
       const inputs = { ...fields, palms: selectPalms(grove, selection).palms };
       if (!harvest) {
+        slipDay.remember(inputs.date);
         return writeReversible(
           logHarvest(farmId, { ...newEntry(), ...inputs }),
           format.facts(
@@ -57,13 +61,22 @@ export default function HarvestEditorScreen({ route }) {
           ),
         );
       }
-      return writeHeld(correctHarvest(farmId, harvest, inputs), t('production.corrected'));
+      return writeHeld(
+        restateHarvest(farmId, harvest, inputs, newEntry()),
+        t('production.corrected'),
+      );
     },
   });
 
+  const { selection, date } = form.values;
+  const returning =
+    harvest && palmsLabel(returningTo(harvest, selectPalms(grove, selection).palms));
+  const isBackdated = !harvest && date && date < today;
   return (
     <FormScreen
       form={form}
+      warning={returning && t('palms.returning', { palms: returning })}
+      saveLabel={isBackdated ? t('production.saveFor', { day: format.shortDay(date) }) : undefined}
       title={t(harvest ? 'production.correct' : 'production.log')}
       recordName={harvest && t('production.kg', { kg: harvest.kg })}
       deletion={harvest && deleteHarvest(farmId, harvest)}

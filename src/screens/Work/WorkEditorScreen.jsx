@@ -1,10 +1,9 @@
 import { object } from 'yup';
-import { correctWork, logWork } from '../../../domain/changes/workChanges.js';
-import { countPalmSet, intersectPalmSets, palmSetOf } from '../../../domain/palms/palmSet.js';
+import { correctWork, logWork, logWorkAgain } from '../../../domain/changes/workChanges.js';
+import { palmSetOf, subtractPalmSets } from '../../../domain/palms/palmSet.js';
 import { selectionOf, selectionSchema, selectPalms } from '../../../domain/palms/selection.js';
-import { palmsOf } from '../../../domain/records/sharedRecord.js';
+import { palmsOf, returningTo } from '../../../domain/records/sharedRecord.js';
 import { workInputs } from '../../../domain/records/workEntries.js';
-import { withRule } from '../../../domain/schemas.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import { useForm } from '../../hooks/useForm.js';
@@ -31,14 +30,9 @@ export default function WorkEditorScreen({ route }) {
   const palmsLabel = usePalmsLabel(farmId);
   const entry = useRecordAsOpened(farmId, 'workEntries', entryId);
 
-  function findReturning(selection) {
-    const returning = intersectPalmSets(selectPalms(grove, selection).palms, entry?.detached ?? {});
-    return countPalmSet(returning) > 0 && 'deletedFromEntry';
-  }
-
   const form = useForm({
     schema: object({
-      selection: withRule(selectionSchema(grove), findReturning),
+      selection: selectionSchema(grove),
       ...workInputs(today),
     }),
     initialValues: () => ({
@@ -49,17 +43,32 @@ export default function WorkEditorScreen({ route }) {
     }),
     onSave({ selection, ...inputs }, { selection: _, ...fields }) {
       const { palms } = selectPalms(grove, selection);
-      return entry
-        ? writeHeld(correctWork(farmId, entry, { ...fields, palms }), t('work.corrected'))
-        : writeReversible(
-            logWork(farmId, { ...newEntry(), ...inputs, palms }),
-            format.facts(t('common.logged'), workLabel(inputs.type), palmsLabel(palms)),
-          );
+      const work = { ...newEntry(), ...inputs, palms };
+      if (!entry) {
+        const message = format.facts(t('common.logged'), workLabel(work.type), palmsLabel(palms));
+        return writeReversible(logWork(farmId, work), message);
+      }
+      const correction = correctWork(farmId, entry, { ...fields, palms });
+      return writeHeld([...correction, ...logWorkAgain(farmId, entry, work)], t('work.corrected'));
     },
   });
 
+  function warnOf({ palms }) {
+    const losing = palmsLabel(subtractPalmSets(palmsOf(entry), palms));
+    const returning = palmsLabel(returningTo(entry, palms));
+    const warnings = [
+      losing && t('work.losing', { palms: losing }),
+      returning && t('palms.returning', { palms: returning }),
+    ];
+    return warnings.filter(Boolean).join('\n');
+  }
+
   return (
-    <FormScreen form={form} title={t(entry ? 'work.correct' : 'work.log')}>
+    <FormScreen
+      form={form}
+      warning={entry && form.clean && warnOf(selectPalms(grove, form.values.selection))}
+      title={t(entry ? 'work.correct' : 'work.log')}
+    >
       <Card>
         <WorkFields farmId={farmId} form={form} />
       </Card>

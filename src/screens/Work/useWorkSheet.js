@@ -13,8 +13,10 @@ export function useWorkSheet(farmId, palm) {
   const { store } = useUser();
   const [entryId, open] = useState(null);
 
+  const onFarm = (state) => selectRecord(state, farmFeed(farmId), 'workEntries', entryId);
+
   function entryIn(state) {
-    const entry = selectRecord(state, farmFeed(farmId), 'workEntries', entryId);
+    const entry = onFarm(state);
     return entry && palm ? recordsOnPalm([entry], palm.id)[0] : entry;
   }
 
@@ -22,7 +24,8 @@ export function useWorkSheet(farmId, palm) {
     if (!entryId || entryIn(state)) return;
     open(null);
     const cameBySync = entryIn(before) && state.pulled !== before.pulled;
-    if (cameBySync) showToast(t('work.goneElsewhere'), 'information-circle');
+    const reason = onFarm(state) ? 'work.goneFromPalm' : 'work.goneElsewhere';
+    if (cameBySync) showToast(t(reason), 'information-circle');
   });
   useEffect(() => store.subscribe((state, before) => closeIfGone(state, before)), [store]);
 

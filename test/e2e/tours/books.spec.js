@@ -38,6 +38,10 @@ tour('production and finance', async ({ openPhone, language }) => {
   await look('recurring-costs', row('finance.recurring.title'));
   await look('recurring-editor', row('finance.categories.energy'));
   await scrollTo('recurring-stop', user.text('finance.recurring.stop'));
+  await look('recurring-delete', user.button('common.delete'));
+  await user.tap('common.cancel');
+  await look('recurring-warning', user.radio('finance.asset'));
+  await user.radio('finance.expense').tap();
   await look('price-editor', user.button('finance.recurring.newPrice'));
   for (let depth = 3; depth > 0; depth -= 1) await user.back();
   await look('profit-report', row('finance.report.title'));
@@ -60,6 +64,11 @@ tour('a first harvest and empty books, offline', async ({ openPhone, language })
   await saveForm(user, { 'selector.numbers': '1-3', 'production.weight': '1,500' });
   await inspect(user.page, 'harvest-queried');
   await saveForm(user, { 'production.weight': '100' });
+  await user.tap('production.log');
+  await user.field('common.date').fill('2025-09-20');
+  await inspect(user.page, 'harvest-backdated');
+  await user.back();
+  await user.tap('common.discard');
   await look('production-first', user.radio('production.pages.seasons'));
   await user.back();
   await user.field('home.search').fill('1');

@@ -49,10 +49,16 @@ tour('palms and work', async ({ openPhone, language }) => {
   await user.text('work.types.pruning').tap();
   await inspect(page, 'work-delete');
   await user.tap('work.delete.thisPalm', { number: 2 });
+  await user.button('common.undo').tap({ trial: true });
   await inspect(page, 'work-deleted');
   await user.back();
   await user.tap('common.clear');
   await user.text('work.title').tap();
   await user.radio('common.periods.custom').tap();
   await inspect(page, 'work-log');
+  await user.radio('common.periods.allTime').tap();
+  await page.getByRole('button', { name: user.t('work.types.pruning') }).tap();
+  await user.tap('work.correct');
+  await user.field('selector.numbers').fill('1-3');
+  await inspect(page, 'work-correct');
 });

@@ -1,0 +1,2 @@
+/** A phone's scroll view follows the field that is being typed in. */
+export const revealFocus = () => {};

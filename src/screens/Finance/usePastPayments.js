@@ -1,0 +1,30 @@
+import { spentOn } from '../../../domain/finance/profit.js';
+import { isRecurring } from '../../../domain/finance/recurring.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useFarm, useRecord } from '../../hooks/useUser.js';
+import { useWords } from '../../hooks/useWords.js';
+
+/** A recurring cost stands for many payments. These warnings say what would become of them. */
+export function usePastPayments(farmId, id) {
+  const { t, format } = useWords();
+  const [farm, cost, today] = [useFarm(farmId), useRecord(farmId, 'expenses', id), useToday()];
+  const paidOn = (costs) => format.money(spentOn(farm, costs, today), farm.currency);
+
+  function compare(warning, costsAfter) {
+    if (!cost || ![cost, ...costsAfter].some(isRecurring)) return null;
+    const [before, after] = [paidOn([cost]), paidOn(costsAfter)];
+    return before !== after && t(`finance.recurring.${warning}`, { before, after });
+  }
+
+  return {
+    paid: cost && paidOn([cost]),
+    ifSaved(fields) {
+      const edited = { ...cost, ...fields };
+      const move =
+        edited.isAsset !== cost?.isAsset && compare(edited.isAsset ? 'toAssets' : 'toExpenses', []);
+      return compare('changesPast', [edited]) || move;
+    },
+    ifPriceDeleted: (prices) => compare('deletesPast', [{ ...cost, prices }]),
+    ifDeleted: () => compare('deletesAll', []),
+  };
+}
