@@ -9,6 +9,9 @@ const ABOVE_PINNED_BUTTON = 88;
 // The stock toasts do not mirror, and have no button.
 const CONFIG = { stack: ({ isVisible }) => isVisible && <Toasts /> };
 
+// A toast that slid in would cross the pinned buttons, and take a tap meant for them.
+const AT_ONCE = { type: 'timing', duration: 0 };
+
 export default function ToastHost() {
   const lift = useToasts((state) => state.lift);
   const bottomOffset = useSafeAreaInsets().bottom + ABOVE_PINNED_BUTTON + lift;
@@ -18,6 +21,13 @@ export default function ToastHost() {
   );
   useEffect(() => (shown ? Toast.show({ bottomOffset }) : Toast.hide()), [shown, bottomOffset]);
   return (
-    <Toast config={CONFIG} type="stack" position="bottom" autoHide={false} swipeable={false} />
+    <Toast
+      config={CONFIG}
+      animationConfig={AT_ONCE}
+      type="stack"
+      position="bottom"
+      autoHide={false}
+      swipeable={false}
+    />
   );
 }
