@@ -69,13 +69,13 @@ async function addFarm({ owner, day }, { fields, origin, corners, palms }) {
       numbered(numbers),
       age ? { ...rest, plantedOn: plantingDay(age, day(0)) } : rest,
     ).changes;
-  const log = ({ type, daysAgo, numbers, note = '' }) =>
+  const log = ({ type, daysAgo, numbers, note = '' }, index) =>
     logWork(id, {
       id: newId(),
       type,
       note,
       date: day(-daysAgo),
-      loggedAt: Date.now(),
+      loggedAt: Date.now() + index,
       palms: numbered(numbers),
     }).changes;
 

@@ -46,8 +46,8 @@ export const deleteHarvest = (farmId, harvest) =>
     ? changes.detach(farmId, harvest.id, harvest.palms)
     : changes.delete(farmId, harvest.id);
 
-/** A correction from a whole form. Palms that it brings back take their share in the harvest `newEntry`. */
-export function restateHarvest(farmId, harvest, { per, ...inputs }, newEntry) {
+/** A correction from a whole form. Palms that it brings back take their share in the harvest `newId`. */
+export function restateHarvest(farmId, harvest, { per, ...inputs }, newId) {
   const whole = { ...inputs, kg: totalKg({ ...inputs, per }) };
   const returning = returningTo(harvest, whole.palms);
   if (countPalmSet(returning) === 0) return correctHarvest(farmId, harvest, whole);
@@ -58,6 +58,6 @@ export function restateHarvest(farmId, harvest, { per, ...inputs }, newEntry) {
     ...(countPalmSet(staying) > 0
       ? correctHarvest(farmId, harvest, partOn(staying))
       : deleteHarvest(farmId, harvest)),
-    ...logHarvest(farmId, { ...newEntry, ...partOn(returning) }).changes,
+    ...logHarvest(farmId, { id: newId, loggedAt: harvest.loggedAt, ...partOn(returning) }).changes,
   ];
 }

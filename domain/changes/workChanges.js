@@ -12,7 +12,8 @@ export const logWork = (farmId, { id, ...fields }) => ({
 /** Gives the palms that a correction brings back an entry of their own. */
 export function logWorkAgain(farmId, entry, inputs) {
   const palms = returningTo(entry, inputs.palms);
-  return countPalmSet(palms) > 0 ? logWork(farmId, { ...inputs, palms }).changes : [];
+  if (countPalmSet(palms) === 0) return [];
+  return logWork(farmId, { ...inputs, palms, loggedAt: entry.loggedAt }).changes;
 }
 
 /** Sends only the differences from the `entry` that the user saw, so others' removals still hold. */

@@ -4,7 +4,7 @@ import { rangesInclude, rangesOf, subtractRanges } from '../ranges.js';
 import { withRule } from '../schemas.js';
 import { isVariety, nextPalmNumber } from './grove.js';
 import { numbersOf, parseNumberRanges, writeRanges } from './numberRanges.js';
-import { countPalmSet } from './palmSet.js';
+import { countPalmSet, intersectPalmSets } from './palmSet.js';
 import { palmSetOfHits, scanPalms } from './scan.js';
 
 // A selection is `{ by: 'numbers', text }`, `{ by: 'variety', variety }` or `{ by: 'all' }`.
@@ -56,5 +56,9 @@ const selectorFor = memoize((grove) =>
  */
 export const selectPalms = (grove, selection) => selectorFor(grove)(selection);
 
-export const selectionSchema = (grove) =>
-  withRule(mixed(), (selection) => selectPalms(grove, selection).problem);
+/** The `barred` palms have a record of their own for what is being corrected. */
+export const selectionSchema = (grove, barred = {}) =>
+  withRule(mixed(), (selection) => {
+    const { palms, problem } = selectPalms(grove, selection);
+    return problem ?? (countPalmSet(intersectPalmSets(barred, palms)) > 0 && 'hasOwnRecord');
+  });

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 import { MAX_KG } from '../limits.js';
-import { countPalmSet, intersectPalmSets, palmSetOf } from '../palms/palmSet.js';
+import { palmSetOf, unitePalmSets } from '../palms/palmSet.js';
 import { selectionSchema, selectPalms } from '../palms/selection.js';
 import { HARVEST_FIELDS } from '../records/harvests.js';
 import { pastDaySchema, withRule } from '../schemas.js';
@@ -12,11 +12,8 @@ export const WEIGHED_PER = ['total', 'each'];
 export const DOUBTFUL_KG_A_PALM = 400;
 
 /** What people say about a new harvest, or to correct the `harvest`. */
-export function harvestInputs(grove, today, harvest) {
+export function harvestInputs(grove, today, harvest, barred = {}) {
   const apart = palmSetOf(harvest?.own && !harvest.palmId ? Object.keys(harvest.own) : []);
-  const findApart = (selection) =>
-    countPalmSet(intersectPalmSets(selectPalms(grove, selection).palms, apart)) > 0 &&
-    'leftHarvest';
 
   function findWeightProblem(kg, { per, selection }) {
     const { palms, count } = selectPalms(grove, selection);
@@ -26,7 +23,7 @@ export function harvestInputs(grove, today, harvest) {
   }
 
   return object({
-    selection: withRule(selectionSchema(grove), findApart),
+    selection: selectionSchema(grove, unitePalmSets(barred, apart)),
     per: string().oneOf(WEIGHED_PER),
     kg: withRule(HARVEST_FIELDS.kg, findWeightProblem),
     grade: HARVEST_FIELDS.grade,

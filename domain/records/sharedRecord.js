@@ -8,6 +8,7 @@ import {
   isPalmSet,
   palmSetHas,
   subtractPalmSets,
+  unitePalmSets,
 } from '../palms/palmSet.js';
 import { satisfying } from '../schemas.js';
 import { plainOperations } from './plainRecord.js';
@@ -24,6 +25,15 @@ export const countPalmsOf = (record) => countPalmSet(palmsOf(record));
 
 /** Those of the `palms` that the record was deleted from. Only a new record can cover them again. */
 export const returningTo = ({ detached = {} }, palms) => intersectPalmSets(palms, detached);
+
+/** Such a new record keeps the first one's `loggedAt`, by which the parts of one logging are known. */
+export function palmsOnOtherParts(records, record) {
+  const parts = records.filter(
+    ({ id, loggedAt }) => loggedAt === record.loggedAt && id !== record.id,
+  );
+  const covered = parts.reduce((palms, part) => unitePalmSets(palms, palmsOf(part)), {});
+  return subtractPalmSets(covered, palmsOf(record));
+}
 
 export function recordsOnPalm(records, palmId) {
   const palm = parsePalmId(palmId);

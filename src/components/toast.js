@@ -17,29 +17,28 @@ function end(toast) {
   toast.onEnd?.();
 }
 
-function add(toast, lifeMs, replaces) {
-  live().filter(replaces).forEach(end);
+export const clearToasts = (which = () => true) => live().filter(which).forEach(end);
+
+function add(toast, lifeMs) {
   toast.timer = setTimeout(end, lifeMs, toast);
   useToasts.setState({ toasts: [...live(), toast] });
 }
 
 /** A passing word on what just happened. */
 export function showToast(message, icon = 'checkmark-circle') {
-  add({ message, icon }, NOTICE_MS, (earlier) => !earlier.undo);
+  clearToasts((earlier) => !earlier.undo);
+  add({ message, icon }, NOTICE_MS);
 }
 
-/** Offers Undo for 10 s, beside any earlier toast but those that it `replaces`. */
-export function offerUndo({ onUndo, lifeMs = UNDO_MS, replaces = () => false, ...offer }) {
+export function offerUndo({ onUndo, lifeMs = UNDO_MS, ...offer }) {
   offer.undo = () => {
     if (!live().includes(offer)) return;
     onUndo();
     end(offer);
     guardLastTap();
   };
-  add(offer, lifeMs, replaces);
+  add(offer, lifeMs);
 }
-
-export const clearToasts = () => live().forEach(end);
 
 /** Hides the offers made so far, whose time runs on. Gives its undoing. */
 export function setOffersAside() {

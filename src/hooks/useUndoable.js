@@ -1,19 +1,18 @@
-import { offerUndo, showToast } from '../components/toast.js';
+import { buildsOn } from '../../domain/changes/buildsOn.js';
+import { clearToasts, offerUndo, showToast } from '../components/toast.js';
 import { useUser } from './useUser.js';
 import { useWords } from './useWords.js';
 
 const TIME_TO_MAKE_ROOM_MS = 120_000;
 
-const isDeletion = ({ op }) => ['delete', 'detach'].includes(op);
-
-/** Deletions can be taken back in any order. Any other change builds on the record as it stands. */
-function buildsOn(changes, earlier = []) {
-  const ids = new Set(changes.map(({ id }) => id));
-  return earlier.some(({ id }) => ids.has(id)) && ![...changes, ...earlier].every(isDeletion);
+function offerUndoOf(changes, offer) {
+  clearToasts((earlier) => buildsOn(changes, earlier.changes ?? []));
+  offerUndo({ ...offer, changes });
 }
 
-const offerUndoOf = (changes, offer) =>
-  offerUndo({ ...offer, changes, replaces: (earlier) => buildsOn(changes, earlier.changes) });
+/** For a correction, which takes the record as it stood when its form opened. */
+export const endUndoOf = (recordId) =>
+  clearToasts(({ changes }) => changes?.some(({ id }) => id === recordId));
 
 /** Writes that offer Undo. The offer outlives the screen that made it. */
 export function useUndoable() {

@@ -83,7 +83,7 @@ test("an edit or deletion on a palm's page changes that palm only", async ({ ope
   await user.radio('production.pages.records').tap();
   await rowWith(user, '66.66 kg').tap();
   await saveForm(user, { 'selector.numbers': '1-3', 'production.weight': '50' });
-  await user.sees('problems.leftHarvest');
+  await user.sees('problems.hasOwnRecord');
   await saveForm(user, { 'selector.numbers': '2-3' });
   await rowWith(user, '50 kg', /2–\W3/).tap();
   await user.tap('common.delete');
@@ -166,4 +166,16 @@ test("an earlier day's slips keep their day, and Save names it", async ({ openPh
     await user.tap('production.log');
   }
   await expect.poll(() => uploaded('date')).toEqual({ 1: ['2025-08-20'], 2: ['2025-08-20'] });
+});
+
+test('palms dropped by a slip can be put back, but only once', async ({ openPhone }) => {
+  const { user, uploaded } = await atNewHarvest(openPhone);
+  await saveForm(user, { 'selector.numbers': '1-4', 'production.weight': '100' });
+  await user.radio('production.pages.records').tap();
+  for (const numbers of ['1-2', '1-4', '1-4']) {
+    await rowWith(user, 'Grade', /Palms \W1/).tap();
+    await saveForm(user, { 'selector.numbers': numbers, 'production.weight': '100' });
+  }
+  await user.sees('problems.hasOwnRecord');
+  await expect.poll(uploaded).toEqual({ 1: [25], 2: [25], 3: [25], 4: [25] });
 });

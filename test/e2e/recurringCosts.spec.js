@@ -83,6 +83,9 @@ test('an amount typed before New price becomes that price, whose deletion shows 
   const user = await atRent(openPhone);
   await user.field('common.amount').fill('1000');
   await user.tap('finance.recurring.newPrice');
+  await user.heading('finance.recurring.newPrice').waitFor();
+  await user.back();
+  await user.tap('finance.recurring.newPrice');
   await saveForm(user, { 'common.from': `${lastYear}-07-01` });
   await rowWith(user, '1 Jul', 'SAR 1,000').tap();
   await user.heading('finance.recurring.newPrice').waitFor();

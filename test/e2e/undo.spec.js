@@ -2,6 +2,7 @@ import { harvestsOn } from '../support/harvests.js';
 import { logOn, workLogOf } from '../support/work.js';
 import { rowWith, saveForm } from './support/books.js';
 import { expect, fillStorage, test } from './support/fixtures.js';
+import { openPalm } from './support/palms.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
 
 async function atHarvestOf60Kg(openPhone) {
@@ -18,6 +19,11 @@ async function markAllDead(user) {
   await user.text('bulk.title').tap();
   for (const key of ['selector.by.all', 'palms.healths.dead']) await user.radio(key).tap();
   await user.tap('bulk.setOn', { count: 20, field: 'health' });
+}
+
+async function undoEarlier({ page, t }, hasText) {
+  await page.getByRole('button', { name: t('common.earlierChanges') }).tap();
+  await page.getByRole('status').filter({ hasText }).getByRole('button').tap();
 }
 
 const healthyPalms = (desk, farmId) =>
@@ -64,16 +70,31 @@ test('a bulk update can still be undone after a deletion, which stays', async ({
   await rowWith(user, 'Pruning').tap();
   await user.tap('work.delete.allPalms', { count: 5 });
 
-  await user.page.getByRole('button', { name: user.t('common.earlierChanges') }).tap();
-  await user.page
-    .getByRole('status')
-    .filter({ hasText: '20 palms updated' })
-    .getByRole('button')
-    .tap();
+  await undoEarlier(user, '20 palms updated');
   await user.untilSynced();
   await desk.sync();
   expect(healthyPalms(desk, farmId)).toHaveLength(20);
   expect(workLogOf(desk, farmId)).toEqual({});
+});
+
+test("a palm's share comes back even after the harvest's last palm was deleted", async ({
+  openPhone,
+}) => {
+  const { desk, farmId } = await deskWithFarm();
+  const harvests = harvestsOn(desk, farmId);
+  await harvests.log('1-2', 80);
+  await desk.sync();
+  const user = await atFarmHome(openPhone, desk);
+  await openPalm(user, 1);
+  for (let palms = 2; palms > 0; palms -= 1) {
+    await rowWith(user, '40 kg', 'Grade').tap();
+    await user.tap('common.delete');
+    await user.tap('palms.next');
+  }
+  await undoEarlier(user, /Palm \W1/);
+  await user.untilSynced();
+  await desk.sync();
+  expect(harvests.byPalm()).toEqual({ 1: [40] });
 });
 
 test("a failed Delete's message gives way to the next, and its toast names the record", async ({

@@ -1,5 +1,6 @@
 import { workChanges } from '../../domain/changes/workChanges.js';
 import { deleteFrom, logOn, workLogOf } from '../support/work.js';
+import { saveForm } from './support/books.js';
 import { expect, setAirplaneMode, test } from './support/fixtures.js';
 import { doubleTap, openPalm } from './support/palms.js';
 import { atFarmHome, deskWithFarm } from './support/user.js';
@@ -132,6 +133,10 @@ test('a correction names the palms that lose the entry, and a slip can be put ri
   await correctTo('1-2', /3–\W5.+will lose/);
   await user.text('work.types.pruning').tap();
   await correctTo('1-4', /3–\W4.+a separate one/);
+  await user.sees('work.corrected');
+  await expect(
+    user.page.getByRole('button', { name: user.t('common.earlierChanges') }),
+  ).toHaveCount(0, { timeout: 3000 });
   await user.untilSynced();
   await desk.sync();
   const { [id]: corrected, ...added } = workLogOf(desk, farmId);
@@ -139,6 +144,11 @@ test('a correction names the palms that lose the entry, and a slip can be put ri
     [1, 2],
     [3, 4],
   ]);
+
+  await user.text('work.types.pruning').tap();
+  await user.tap('work.correct');
+  await saveForm(user, { 'selector.numbers': '1-4' });
+  await user.sees('problems.hasOwnRecord');
 });
 
 test('an offline correction of an entry that was deleted elsewhere is explained', async ({

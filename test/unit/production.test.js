@@ -38,8 +38,7 @@ test('a harvest corrected twice ends on the palms and weight last given', async 
     await harvests.log(first, 100);
     for (const numbers of corrections) {
       const inputs = { palms: numbered(numbers), kg: kgOf(weight), grade: 'B', date: '2025-09-02' };
-      const entry = { id: newId(), loggedAt: 0 };
-      await phone.write(restateHarvest(farmId, harvests.find('group'), inputs, entry));
+      await phone.write(restateHarvest(farmId, harvests.find('group'), inputs, newId()));
     }
     const grades = Object.fromEntries(corrections[1].map((number) => [number, ['B']]));
     assert.deepEqual(harvests.byPalm('grade'), grades);

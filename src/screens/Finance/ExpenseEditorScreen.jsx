@@ -15,13 +15,14 @@ import CategoryField from './CategoryField';
 import PriceChanges from './PriceChanges';
 import ScheduleFields from './ScheduleFields';
 import { useBooksEditor } from './useBooksEditor.js';
+import { useNewPrice } from './useNewPrice.js';
 import { usePastPayments } from './usePastPayments.js';
 
 const ADD_TITLES = { expense: 'finance.addExpense', asset: 'finance.addAsset' };
 const EDIT_TITLES = { expense: 'finance.editExpense', asset: 'finance.editAsset' };
 
 /** Adds an expense, asset or recurring cost, starting from any `preset` fields, or corrects one. */
-export default function ExpenseEditorScreen({ navigation, route }) {
+export default function ExpenseEditorScreen({ route }) {
   const { t } = useWords();
   const today = useToday();
   const { farmId, id, preset } = route.params;
@@ -43,12 +44,7 @@ export default function ExpenseEditorScreen({ navigation, route }) {
       save(all, all.endsOn && !isRecurring(all) ? { ...changed, endsOn: null } : changed),
   });
 
-  // An amount typed just before asking for a new price was meant as that price.
-  function addPrice() {
-    const typed = form.values.amount;
-    form.setValue('amount', savedAmount);
-    navigation.navigate('PriceEditor', { farmId, id, amount: typed === savedAmount ? '' : typed });
-  }
+  const addPrice = useNewPrice(route.params, form, savedAmount);
 
   const kinds = [
     { value: false, label: t('finance.expense') },
@@ -62,7 +58,7 @@ export default function ExpenseEditorScreen({ navigation, route }) {
       warning={form.clean && past.ifSaved(form.clean)}
       deletion={deletion}
       deletionWarning={past.ifDeleted()}
-      recordName={past.paid}
+      recordName={past.worth}
       title={t((id ? EDIT_TITLES : ADD_TITLES)[form.values.isAsset ? 'asset' : 'expense'])}
     >
       <Card>

@@ -9,6 +9,7 @@ import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRecordEditor } from '../../hooks/useRecordEditor.js';
 import { useToday } from '../../hooks/useToday.js';
+import { endUndoOf } from '../../hooks/useUndoable.js';
 import { useFarm, useUser } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import { usePastPayments } from './usePastPayments.js';
@@ -31,6 +32,7 @@ export default function PriceEditorScreen({ route }) {
       amount: String(cost.prices?.[from] ?? amount),
     },
     async onSave(price) {
+      endUndoOf(id);
       const wasMoved = from && from !== price.from;
       await store.write([...(wasMoved ? deletion : []), ...setPrice(farmId, id, price)]);
       showToast(t('finance.saved'));

@@ -1,5 +1,6 @@
 import { spentOn } from '../../../domain/finance/profit.js';
 import { isRecurring } from '../../../domain/finance/recurring.js';
+import { toMinor } from '../../../domain/money.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useFarm, useRecord } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
@@ -17,7 +18,13 @@ export function usePastPayments(farmId, id) {
   }
 
   return {
-    paid: cost && paidOn([cost]),
+    /** What has been paid, or before the first payment, its amount. */
+    worth:
+      cost &&
+      format.money(
+        spentOn(farm, [cost], today) || toMinor(cost.amount, farm.currency),
+        farm.currency,
+      ),
     ifSaved(fields) {
       const edited = { ...cost, ...fields };
       const move =

@@ -9,15 +9,15 @@ import { selectionOf, selectPalms } from '../../../domain/palms/selection.js';
 import { findHarvest } from '../../../domain/production/harvests.js';
 import { harvestInputs } from '../../../domain/production/inputs.js';
 import { totalKg } from '../../../domain/production/weights.js';
-import { returningTo } from '../../../domain/records/sharedRecord.js';
 import FormScreen from '../../components/FormScreen';
 import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
 import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useUndoable } from '../../hooks/useUndoable.js';
+import { endUndoOf, useUndoable } from '../../hooks/useUndoable.js';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
+import { usePalmCorrection } from '../Palms/usePalmCorrection.js';
 import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import HarvestFields from './HarvestFields';
 import SamePalms from './SamePalms';
@@ -38,9 +38,15 @@ export default function HarvestEditorScreen({ route }) {
   const slipDay = useSlipDay(farmId);
   const record = useRecordAsOpened(farmId, 'harvests', id);
   const harvest = useMemo(() => record && findHarvest(record, palmId), [record, palmId]);
+  const { barred, warningFor } = usePalmCorrection(farmId, 'harvests', harvest);
+  const nameOf = (some) =>
+    format.facts(t('production.kg', { kg: totalKg(some) }), palmsLabel(some.palms));
 
   const form = useForm({
-    schema: useMemo(() => harvestInputs(grove, today, harvest), [grove, today, harvest]),
+    schema: useMemo(
+      () => harvestInputs(grove, today, harvest, barred),
+      [grove, today, harvest, barred],
+    ),
     initialValues: () => ({
       selection: selectionOf(grove, harvest?.palms ?? palmSetOf(palmId ? [palmId] : [])),
       per: 'total',
@@ -50,36 +56,27 @@ export default function HarvestEditorScreen({ route }) {
     }),
     onSave({ selection, ...fields }) {
       const inputs = { ...fields, palms: selectPalms(grove, selection).palms };
+      if (!harvest || harvest.date === slipDay.suggest()) slipDay.remember(inputs.date);
       if (!harvest) {
-        slipDay.remember(inputs.date);
-        return writeReversible(
-          logHarvest(farmId, { ...newEntry(), ...inputs }),
-          format.facts(
-            t('common.logged'),
-            t('production.kg', { kg: totalKg(inputs) }),
-            palmsLabel(inputs.palms),
-          ),
-        );
+        const message = format.facts(t('common.logged'), nameOf(inputs));
+        return writeReversible(logHarvest(farmId, { ...newEntry(), ...inputs }), message);
       }
-      return writeHeld(
-        restateHarvest(farmId, harvest, inputs, newEntry()),
-        t('production.corrected'),
-      );
+      endUndoOf(id);
+      const correction = restateHarvest(farmId, harvest, inputs, newEntry().id);
+      return writeHeld(correction, t('production.corrected'));
     },
   });
 
-  const { selection, date } = form.values;
-  const returning =
-    harvest && palmsLabel(returningTo(harvest, selectPalms(grove, selection).palms));
+  const { date } = form.values;
   const isBackdated = !harvest && date && date < today;
   return (
     <FormScreen
       form={form}
-      warning={returning && t('palms.returning', { palms: returning })}
+      warning={warningFor(form.clean?.selection)}
       saveLabel={isBackdated ? t('production.saveFor', { day: format.shortDay(date) }) : undefined}
       title={t(harvest ? 'production.correct' : 'production.log')}
-      recordName={harvest && t('production.kg', { kg: harvest.kg })}
-      deletion={harvest && deleteHarvest(farmId, harvest)}
+      recordName={harvest && nameOf(harvest)}
+      deletion={harvest && deleteHarvest(farmId, { palmId, ...harvest })}
     >
       {!harvest && !palmId && <SamePalms farmId={farmId} setValue={form.setValue} />}
       <HarvestFields farmId={farmId} field={form.field} onePalm={Boolean(harvest && palmId)} />

@@ -1,8 +1,8 @@
 import { object } from 'yup';
 import { correctWork, logWork, logWorkAgain } from '../../../domain/changes/workChanges.js';
-import { palmSetOf, subtractPalmSets } from '../../../domain/palms/palmSet.js';
+import { palmSetOf } from '../../../domain/palms/palmSet.js';
 import { selectionOf, selectionSchema, selectPalms } from '../../../domain/palms/selection.js';
-import { palmsOf, returningTo } from '../../../domain/records/sharedRecord.js';
+import { palmsOf } from '../../../domain/records/sharedRecord.js';
 import { workInputs } from '../../../domain/records/workEntries.js';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
@@ -10,10 +10,11 @@ import { useForm } from '../../hooks/useForm.js';
 import { useNewEntry } from '../../hooks/useNewEntry.js';
 import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
 import { useToday } from '../../hooks/useToday.js';
-import { useUndoable } from '../../hooks/useUndoable.js';
+import { endUndoOf, useUndoable } from '../../hooks/useUndoable.js';
 import { useGrove } from '../../hooks/useUser.js';
 import { useWords } from '../../hooks/useWords.js';
 import PalmSelector from '../Palms/PalmSelector';
+import { usePalmCorrection } from '../Palms/usePalmCorrection.js';
 import { usePalmsLabel } from '../Palms/usePalmsLabel.js';
 import { useWorkWords } from './useWorkWords.js';
 import WorkFields from './WorkFields';
@@ -29,12 +30,10 @@ export default function WorkEditorScreen({ route }) {
   const grove = useGrove(farmId);
   const palmsLabel = usePalmsLabel(farmId);
   const entry = useRecordAsOpened(farmId, 'workEntries', entryId);
+  const { barred, warningFor } = usePalmCorrection(farmId, 'workEntries', entry);
 
   const form = useForm({
-    schema: object({
-      selection: selectionSchema(grove),
-      ...workInputs(today),
-    }),
+    schema: object({ selection: selectionSchema(grove, barred), ...workInputs(today) }),
     initialValues: () => ({
       selection: selectionOf(grove, entry ? palmsOf(entry) : palmSetOf(palmId ? [palmId] : [])),
       type: entry?.type ?? '',
@@ -48,25 +47,16 @@ export default function WorkEditorScreen({ route }) {
         const message = format.facts(t('common.logged'), workLabel(work.type), palmsLabel(palms));
         return writeReversible(logWork(farmId, work), message);
       }
+      endUndoOf(entryId);
       const correction = correctWork(farmId, entry, { ...fields, palms });
       return writeHeld([...correction, ...logWorkAgain(farmId, entry, work)], t('work.corrected'));
     },
   });
 
-  function warnOf({ palms }) {
-    const losing = palmsLabel(subtractPalmSets(palmsOf(entry), palms));
-    const returning = palmsLabel(returningTo(entry, palms));
-    const warnings = [
-      losing && t('work.losing', { palms: losing }),
-      returning && t('palms.returning', { palms: returning }),
-    ];
-    return warnings.filter(Boolean).join('\n');
-  }
-
   return (
     <FormScreen
       form={form}
-      warning={entry && form.clean && warnOf(selectPalms(grove, form.values.selection))}
+      warning={warningFor(form.clean?.selection)}
       title={t(entry ? 'work.correct' : 'work.log')}
     >
       <Card>

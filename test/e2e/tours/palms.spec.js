@@ -16,7 +16,7 @@ tour('palms and work', async ({ openPhone, language }) => {
   await set('3, 17, 40', { health: 'watch' });
   await set('4', { health: 'dead' });
   await logOn(desk, farmId, '1-84', { type: 'weevilInspection', date: '2025-11-20' });
-  await logOn(desk, farmId, '1-5, 12-14');
+  await logOn(desk, farmId, '1-5, 12-14', { loggedAt: 1 });
   await desk.sync();
 
   const user = await atFarmHome(openPhone, desk, { language });
