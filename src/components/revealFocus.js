@@ -1,2 +1,2 @@
-/** A phone's scroll view follows the field that is being typed in. */
+/** On a phone this is left to the native scroll view. */
 export const revealFocus = () => {};

@@ -77,7 +77,6 @@ export default function ExpenseEditorScreen({ route }) {
         />
         {hasPast && <PriceChanges farmId={farmId} id={id} currency={currency} onAdd={addPrice} />}
       </Card>
-
       <ScheduleFields form={form} canStop={hasPast} />
       <Card>
         <PhotoField label={t('finance.receipt')} {...form.field('receiptPath')} />

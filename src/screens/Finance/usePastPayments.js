@@ -9,22 +9,18 @@ import { useWords } from '../../hooks/useWords.js';
 export function usePastPayments(farmId, id) {
   const { t, format } = useWords();
   const [farm, cost, today] = [useFarm(farmId), useRecord(farmId, 'expenses', id), useToday()];
-  const paidOn = (costs) => format.money(spentOn(farm, costs, today), farm.currency);
+  const paidOn = (costs) => spentOn(farm, costs, today);
+  const money = (minor) => format.money(minor, farm.currency);
 
   function compare(warning, costsAfter) {
     if (!cost || ![cost, ...costsAfter].some(isRecurring)) return null;
-    const [before, after] = [paidOn([cost]), paidOn(costsAfter)];
+    const [before, after] = [paidOn([cost]), paidOn(costsAfter)].map(money);
     return before !== after && t(`finance.recurring.${warning}`, { before, after });
   }
 
   return {
     /** What has been paid, or before the first payment, its amount. */
-    worth:
-      cost &&
-      format.money(
-        spentOn(farm, [cost], today) || toMinor(cost.amount, farm.currency),
-        farm.currency,
-      ),
+    worth: cost && money(paidOn([cost]) || toMinor(cost.amount, farm.currency)),
     ifSaved(fields) {
       const edited = { ...cost, ...fields };
       const move =
