@@ -5,6 +5,7 @@ import { addressOf } from '../../domain/changes/recordChanges.js';
 import { Refusal } from '../../domain/refusal.js';
 import { exactly, idSchema } from '../../domain/schemas.js';
 import { KNOWN_VARIETIES } from '../../domain/varieties.js';
+import { isLive } from '../../domain/records/plainRecord.js';
 import { inTransaction } from '../sync/inTransaction.js';
 import { readRecord, writeRecord } from '../sync/records.js';
 import { examplePath, latestExamples } from './examples.js';
@@ -99,7 +100,7 @@ export async function correctIdentification(services, uid, request) {
   await inTransaction(services, async (workspace) => {
     const { now } = workspace;
     const record = await readRecord(workspace, address);
-    if (!record || record.deleted) throw new Refusal('missing');
+    if (!isLive(record)) throw new Refusal('missing');
     await writeRecord(workspace, address, { ...record, corrected: variety, updatedAt: now });
 
     // Someone who has changed employer no longer teaches the old one's identifier.

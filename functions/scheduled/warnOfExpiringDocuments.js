@@ -5,6 +5,7 @@ import { addDaysTo, dateOf, dayOf } from '../../domain/days.js';
 import { holderOf, PATH } from '../../domain/feeds.js';
 import { expiryWarnings } from '../../domain/team/alerts.js';
 import { documentTitle, WARNING_DAYS } from '../../domain/team/documents.js';
+import { isLive } from '../../domain/records/plainRecord.js';
 import { notify } from '../services/notify.js';
 import { EXPIRY } from '../team/messages.js';
 import { pagesOf } from './pages.js';
@@ -26,7 +27,7 @@ async function sendOnce(notice, expiresAt, send) {
 async function warnOwner(services, feedId, document, today) {
   const read = async (path) => (await services.db.doc(path).get()).data();
   const member = await read(PATH.record(addressOf('members', holderOf(feedId))));
-  if (!member || member.deleted || member.archived) return;
+  if (!isLive(member) || member.archived) return;
 
   const [{ key }] = expiryWarnings(document, today);
   await sendOnce(
