@@ -7,7 +7,7 @@ import FormScreen from '../../components/FormScreen';
 import NumberField from '../../components/NumberField';
 import { showToast } from '../../components/toast.js';
 import { useForm } from '../../hooks/useForm.js';
-import { useRecordEditor } from '../../hooks/useRecordEditor.js';
+import { useRecordAsOpened } from '../../hooks/useRecordAsOpened.js';
 import { useToday } from '../../hooks/useToday.js';
 import { endUndoOf } from '../../hooks/useUndoable.js';
 import { useFarm, useUser } from '../../hooks/useUser.js';
@@ -21,7 +21,7 @@ export default function PriceEditorScreen({ route }) {
   const today = useToday();
   const { farmId, id, from, amount = '' } = route.params;
   const { currency } = useFarm(farmId);
-  const { record: cost } = useRecordEditor(farmId, 'expenses', id);
+  const cost = useRecordAsOpened(farmId, 'expenses', id);
   const past = usePastPayments(farmId, id);
 
   const deletion = from && setPrice(farmId, id, { from, amount: null });

@@ -10,17 +10,18 @@ export function usePastPayments(farmId, id) {
   const { t, format } = useWords();
   const [farm, cost, today] = [useFarm(farmId), useRecord(farmId, 'expenses', id), useToday()];
   const paidOn = (costs) => spentOn(farm, costs, today);
+  const paid = cost && paidOn([cost]);
   const money = (minor) => format.money(minor, farm.currency);
 
   function compare(warning, costsAfter) {
     if (!cost || ![cost, ...costsAfter].some(isRecurring)) return null;
-    const [before, after] = [paidOn([cost]), paidOn(costsAfter)].map(money);
+    const [before, after] = [paid, paidOn(costsAfter)].map(money);
     return before !== after && t(`finance.recurring.${warning}`, { before, after });
   }
 
   return {
     /** What has been paid, or before the first payment, its amount. */
-    worth: cost && money(paidOn([cost]) || toMinor(cost.amount, farm.currency)),
+    worth: cost && money(paid || toMinor(cost.amount, farm.currency)),
     ifSaved(fields) {
       const edited = { ...cost, ...fields };
       const move =
