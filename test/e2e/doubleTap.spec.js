@@ -64,7 +64,7 @@ test('a quick tap on another button is no double tap: Next works straight after 
   await user.tap('work.log');
   await user.picker('work.type').selectOption('pollination');
   await user.tap('common.save');
-  await user.button('common.save').waitFor({ state: 'hidden' });
+  await user.page.getByLabel(user.t('common.save'), { exact: true }).waitFor({ state: 'detached' });
   await user.page.touchscreen.tap(x + width / 2, y + height / 2);
   await expect(user.heading('palms.numbered', { number: 11 })).toBeVisible();
 });
